@@ -57,6 +57,7 @@ export const careItemSchema = z
     error: 'An item that repeats every N days needs its interval',
   });
 
+export const typedInterval = typedNumber(intervalDays);
 export const typedPrice = optionalNumber(details.shape.priceYen);
 
 const typedDetails = details.extend({
@@ -67,7 +68,7 @@ const typedDetails = details.extend({
 export const careItemFormSchema = z.discriminatedUnion('repeat', [
   typedDetails.extend({
     repeat: repeat.extract(['everyNDays']),
-    intervalDays: typedNumber(intervalDays),
+    intervalDays: typedInterval,
   }),
   // The interval is hidden under these rules, so its text cannot block a save.
   typedDetails.extend({

@@ -10,20 +10,21 @@ export const settingsSchema = z.object({
   disclaimerAccepted: z.boolean(),
   plusUnlocked: z.boolean(),
   lastScheduledAt: timestamp.nullable(),
-  palette: z.enum(PALETTE_KEYS).optional(),
-  themeMode: z.enum(THEME_MODES).optional(),
-  namesInReminders: z.boolean().optional(),
-  lastExportedAt: timestamp.nullable().optional(),
+  // A file may leave these out.
+  palette: z.enum(PALETTE_KEYS).default('lagoon'),
+  themeMode: z.enum(THEME_MODES).default('system'),
+  namesInReminders: z.boolean().default(false),
+  lastExportedAt: timestamp.nullable().default(null),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
 export type PaletteKey = (typeof PALETTE_KEYS)[number];
 export type ThemeMode = (typeof THEME_MODES)[number];
 
-export const DEFAULT_SETTINGS: Settings = {
+export const DEFAULT_SETTINGS = settingsSchema.parse({
   notificationsOn: false,
   notifyTime: '09:00',
   disclaimerAccepted: false,
   plusUnlocked: false,
   lastScheduledAt: null,
-};
+});

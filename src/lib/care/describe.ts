@@ -1,7 +1,9 @@
-import type {ItemDetails, RepeatRule} from '../../models/careItem';
+import type {CareItem, ItemDetails, RepeatRule} from '../../models/careItem';
+import type {CompletionLog} from '../../models/completionLog';
 import type {Day} from '../../models/fields';
 import {daysBetween} from '../dates';
-import {capitalise, countOf, dotted, nearDay, yen} from '../words';
+import {capitalise, countOf, dotted, nearDay, shortDay, yen} from '../words';
+import {afterUndo} from './done';
 import {priceOf} from './items';
 import type {Standing} from './standing';
 
@@ -18,10 +20,10 @@ export const routineWords = (rule: RepeatRule, shopName?: string) =>
     ? dotted(shopName, repeatWords(rule))
     : capitalise(repeatWords(rule));
 
-export function priceWords(item: ItemDetails): string {
+export function priceWords(item: ItemDetails, undecided = 'Undecided'): string {
   const price = priceOf(item);
   if (price === null) {
-    return 'Undecided';
+    return undecided;
   }
   return price === 0 ? 'Free' : yen(price);
 }
@@ -38,9 +40,31 @@ export function dueWords({item, due}: Standing, today: Day): string | null {
   return item.dateLocked && item.nextDate ? `Booked ${day}` : capitalise(day);
 }
 
-export const nextWords = (item: Standing['item'], today: Day) => {
+export function dueHeadline({item, due}: Standing, today: Day): string {
+  if (!due) {
+    return item.archived ? 'Archived' : 'No date';
+  }
+  const ahead = item.dateLocked && item.nextDate ? 'Booked' : 'Due';
+  return `${due < today ? 'Was due' : ahead} ${nearDay(due, today)}`;
+}
+
+export const lastDoneWords = (lastDone: Day | null, today: Day) =>
+  lastDone ? `Last done ${nearDay(lastDone, today)}` : 'Not done yet';
+
+/** What undoing the latest log will do, naming both dates. */
+export function undoWords(item: CareItem, log: CompletionLog, today: Day) {
+  const name = (day: Day | null) => (day ? shortDay(day, today) : 'no date');
+  const [from, to] = [item.nextDate, afterUndo(item, log).nextDate];
+  const effect =
+    from === to
+      ? 'stays as it is'
+      : `changes from ${name(from)} to ${name(to)}`;
+  return `${name(log.doneOn)} leaves the history, and the next date ${effect}.`;
+}
+
+export const nextWords = (item: CareItem, today: Day) => {
   if (item.nextDate) {
     return `Next: ${nearDay(item.nextDate, today)}`;
   }
-  return item.archived ? 'Moved to the archive' : 'No next date';
+  return item.archived ? 'Kept in the archive' : 'No next date';
 };
