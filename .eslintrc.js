@@ -62,6 +62,10 @@ module.exports = {
   root: true,
   extends: '@react-native',
   ignorePatterns: ['android', 'ios', 'out', '!.*.js'],
+  rules: {
+    // Lists and overlays take functions that draw; those are not components.
+    'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
+  },
   overrides: [
     {
       files: ['src/**'],

@@ -1,0 +1,31 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useMemo} from 'react';
+import {AreaScreen} from '../screens/body/AreaScreen';
+import {StartersScreen} from '../screens/body/StartersScreen';
+import {HistoryScreen} from '../screens/care/HistoryScreen';
+import {ItemScreen} from '../screens/care/ItemScreen';
+import {ItemEditorScreen} from '../screens/itemEditor/ItemEditorScreen';
+import {navigationTheme} from '../themes/libraryThemes';
+import {useTokens} from '../themes/ThemeProvider';
+import type {Routes} from './routes';
+import {TabNavigator} from './TabNavigator';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function RootNavigator() {
+  const tokens = useTokens();
+  const theme = useMemo(() => navigationTheme(tokens), [tokens]);
+  return (
+    <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Area" component={AreaScreen} />
+        <Stack.Screen name="Starters" component={StartersScreen} />
+        <Stack.Screen name="Item" component={ItemScreen} />
+        <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,23 @@
+import {useNavigation} from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type {AreaKey} from '../models/careItem';
+
+export type Routes = {
+  Tabs: undefined;
+  Area: {areaId: AreaKey};
+  Starters: {areaId?: AreaKey};
+  Item: {itemId: string};
+  History: {itemId: string};
+  ItemEditor: {itemId?: string; areaId?: AreaKey};
+};
+
+export type ScreenProps<R extends keyof Routes> = NativeStackScreenProps<
+  Routes,
+  R
+>;
+
+export const useStack = () =>
+  useNavigation<NativeStackNavigationProp<Routes>>();

@@ -1,0 +1,56 @@
+import {useMemo} from 'react';
+import {View} from 'react-native';
+import {Columns} from '../../components/Columns';
+import {IconButton} from '../../components/IconButton';
+import {Scroll} from '../../components/Screen';
+import {SectionTitle} from '../../components/SectionTitle';
+import {Plus} from '../../constants/icons';
+import {useCare, useToday} from '../../hooks/useStore';
+import {countByArea} from '../../lib/care/standing';
+import {sumOf} from '../../lib/lists';
+import {countOf} from '../../lib/words';
+import {AREA_KEYS} from '../../models/careItem';
+import {TabScreen} from '../../navigation/components/TabScreen';
+import {useStack} from '../../navigation/routes';
+import {AreaTile} from './components/AreaTile';
+
+const PAIRS = AREA_KEYS.flatMap((_, i) =>
+  i % 2 ? [] : [AREA_KEYS.slice(i, i + 2)],
+);
+
+export function BodyScreen() {
+  const stack = useStack();
+  const today = useToday();
+  const care = useCare();
+  const counts = useMemo(() => countByArea(care, today), [care, today]);
+  const total = sumOf(Object.values(counts), area => area.items);
+
+  return (
+    <TabScreen
+      title="Body"
+      subtitle={`${
+        total > 0 ? countOf(total, 'care item') : 'Your care'
+      }, head to toe`}
+      action={
+        <IconButton
+          label="Add a care item"
+          icon={Plus}
+          look="filled"
+          onPress={() => stack.navigate('ItemEditor', {})}
+        />
+      }>
+      <Scroll>
+        <SectionTitle title="Areas" />
+        <View className="gap-2">
+          {PAIRS.map(pair => (
+            <Columns key={pair[0]}>
+              {pair.map(areaId => (
+                <AreaTile key={areaId} areaId={areaId} {...counts[areaId]} />
+              ))}
+            </Columns>
+          ))}
+        </View>
+      </Scroll>
+    </TabScreen>
+  );
+}

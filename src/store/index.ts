@@ -1,0 +1,35 @@
+import {dayOf} from '../lib/dates';
+import {changeSettings} from '../lib/settings';
+import type {Services} from '../services';
+import {createCareActions} from './careActions';
+import {createCore} from './core';
+
+export type AppStore = ReturnType<typeof createAppStore>;
+
+/** `onProblem` hears why an action was refused or could not be saved. */
+export function createAppStore(
+  services: Services,
+  onProblem: (message: string) => void,
+) {
+  const core = createCore(services, onProblem);
+  const {clock} = services;
+
+  return {
+    services,
+    state: core.state,
+    actions: {
+      ...createCareActions(core),
+      changeSettings: core.action(changeSettings),
+      load: core.load,
+      startAfresh: () => core.reported(core.startAfresh()),
+    },
+    /** Loads the data and starts the listeners. Returns what stops them. */
+    start() {
+      core.load();
+      const stops = [
+        clock.subscribe(() => core.state.setState({today: dayOf(clock.now())})),
+      ];
+      return () => stops.forEach(stop => stop());
+    },
+  };
+}
