@@ -3,6 +3,7 @@ import {changeSettings} from '../lib/settings';
 import type {Services} from '../services';
 import {createCareActions} from './careActions';
 import {createCore} from './core';
+import {createMessageActions} from './messageActions';
 
 export type AppStore = ReturnType<typeof createAppStore>;
 
@@ -19,6 +20,7 @@ export function createAppStore(
     state: core.state,
     actions: {
       ...createCareActions(core),
+      ...createMessageActions(core),
       changeSettings: core.action(changeSettings),
       load: core.load,
       startAfresh: () => core.reported(core.startAfresh()),
