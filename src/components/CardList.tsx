@@ -60,6 +60,8 @@ export function CardList({parts}: {parts: Cell[][]}) {
       renderItem={drawCell}
       initialNumToRender={12}
       windowSize={5}
+      // Android would take the focus from a field as it clips it.
+      removeClippedSubviews={false}
     />
   );
 }

@@ -10,6 +10,8 @@ interface Props {
   role?: 'button' | 'checkbox' | 'radio';
   selected?: boolean;
   icon?: Glyph;
+  /** For a chip that folds others away. */
+  expanded?: boolean;
   onPress(): void;
 }
 
@@ -19,6 +21,7 @@ export function Chip({
   role = 'button',
   selected = false,
   icon,
+  expanded,
   onPress,
 }: Props) {
   const checked = role === 'button' ? undefined : selected;
@@ -28,6 +31,7 @@ export function Chip({
     <Touchable
       role={role}
       aria-checked={checked}
+      aria-expanded={expanded}
       className={`min-h-11 max-w-full flex-row items-center gap-1.5 rounded-control px-3 py-1.5 ${
         selected ? 'bg-tint' : 'bg-page'
       }`}

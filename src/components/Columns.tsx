@@ -1,6 +1,6 @@
 import {Children, type ReactNode} from 'react';
 import {View} from 'react-native';
-import {useLargeText} from './useLargeText';
+import {useLargeText} from './useRoom';
 
 /** Equal columns, which stack when the text is large. */
 export function Columns({children}: {children: ReactNode}) {

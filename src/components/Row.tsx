@@ -4,7 +4,7 @@ import {ChevronRight} from '../constants/icons';
 import {Icon, type Glyph} from './Icon';
 import {Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
-import {useLargeText} from './useLargeText';
+import {useLargeText} from './useRoom';
 
 export interface RowProps extends Omit<TouchableProps, 'children'> {
   title: string;

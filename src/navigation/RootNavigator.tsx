@@ -1,11 +1,15 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
+import {AvoidNotesScreen} from '../screens/avoidNotes/AvoidNotesScreen';
 import {AreaScreen} from '../screens/body/AreaScreen';
 import {StartersScreen} from '../screens/body/StartersScreen';
 import {HistoryScreen} from '../screens/care/HistoryScreen';
 import {ItemScreen} from '../screens/care/ItemScreen';
+import {ComposerScreen} from '../screens/composer/ComposerScreen';
 import {ItemEditorScreen} from '../screens/itemEditor/ItemEditorScreen';
+import {ShopEditorScreen} from '../screens/shops/ShopEditorScreen';
+import {ShopsScreen} from '../screens/shops/ShopsScreen';
 import {navigationTheme} from '../themes/libraryThemes';
 import {useTokens} from '../themes/ThemeProvider';
 import type {Routes} from './routes';
@@ -25,6 +29,10 @@ export function RootNavigator() {
         <Stack.Screen name="Item" component={ItemScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
+        <Stack.Screen name="AvoidNotes" component={AvoidNotesScreen} />
+        <Stack.Screen name="Shops" component={ShopsScreen} />
+        <Stack.Screen name="ShopEditor" component={ShopEditorScreen} />
+        <Stack.Screen name="Composer" component={ComposerScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -12,6 +12,10 @@ export type Routes = {
   Item: {itemId: string};
   History: {itemId: string};
   ItemEditor: {itemId?: string; areaId?: AreaKey};
+  AvoidNotes: undefined;
+  Shops: undefined;
+  ShopEditor: {shopId?: string};
+  Composer: {shopId?: string; itemId?: string; draftId?: string};
 };
 
 export type ScreenProps<R extends keyof Routes> = NativeStackScreenProps<

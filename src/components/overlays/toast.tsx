@@ -6,7 +6,7 @@ import {Icon} from '../Icon';
 import {Text} from '../Text';
 import {TextButton, type Action} from '../TextButton';
 
-interface Message {
+export interface Message {
   text: string;
   detail?: string;
   problem?: boolean;

@@ -13,6 +13,7 @@ import {AREA_KEYS} from '../../models/careItem';
 import {TabScreen} from '../../navigation/components/TabScreen';
 import {useStack} from '../../navigation/routes';
 import {AreaTile} from './components/AreaTile';
+import {Shortcuts} from './components/Shortcuts';
 
 const PAIRS = AREA_KEYS.flatMap((_, i) =>
   i % 2 ? [] : [AREA_KEYS.slice(i, i + 2)],
@@ -40,6 +41,7 @@ export function BodyScreen() {
         />
       }>
       <Scroll>
+        <Shortcuts />
         <SectionTitle title="Areas" />
         <View className="gap-2">
           {PAIRS.map(pair => (

@@ -6,7 +6,7 @@ import {Intro} from '../../components/Intro';
 import {showToast} from '../../components/overlays/toast';
 import {AREAS} from '../../constants/areas';
 import {STARTERS, type Starter} from '../../constants/starters';
-import {useOneAtATime} from '../../hooks/useOneAtATime';
+import {useOneAtATime} from '../../components/useOneAtATime';
 import {useActions, useData} from '../../hooks/useStore';
 import {repeatWords} from '../../lib/care/describe';
 import {toggled} from '../../lib/lists';

@@ -8,7 +8,7 @@ import {Scroll} from '../../components/Screen';
 import {SectionTitle} from '../../components/SectionTitle';
 import {CalendarCheck, Trash2} from '../../constants/icons';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
-import {useOneAtATime} from '../../hooks/useOneAtATime';
+import {useOneAtATime} from '../../components/useOneAtATime';
 import {useActions, useData, useToday} from '../../hooks/useStore';
 import {nextWords} from '../../lib/care/describe';
 import {findById} from '../../lib/data';

@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {useOneAtATime} from '../../hooks/useOneAtATime';
+import {useOneAtATime} from '../../components/useOneAtATime';
 import type {CareItem} from '../../models/careItem';
 import {useStack} from '../../navigation/routes';
 import {useCareFlows} from '../care/useCareFlows';

@@ -1,0 +1,49 @@
+import {TextInput, View} from 'react-native';
+import {Card} from '../../../components/Card';
+import {Text} from '../../../components/Text';
+import {TextButton} from '../../../components/TextButton';
+import {codePointCount} from '../../../lib/text';
+import {LIMITS, formatNumber} from '../../../models/fields';
+import {useTokens} from '../../../themes/ThemeProvider';
+
+interface Props {
+  text: string;
+  onChange(text: string): void;
+  onRebuild(): void;
+}
+
+export function MessageBox({text, onChange, onRebuild}: Props) {
+  const {scheme} = useTokens();
+  const length = codePointCount(text);
+  const tooLong = length > LIMITS.draft;
+  const limit = formatNumber(LIMITS.draft);
+
+  return (
+    <Card className="pb-1">
+      <View>
+        {/* An unseen copy of the text makes the box as tall as the message. */}
+        <View aria-hidden className="min-h-32 px-4 pt-3.5 opacity-0">
+          <Text>{`${text}\n `}</Text>
+        </View>
+        <TextInput
+          aria-label="Message"
+          multiline
+          scrollEnabled={false}
+          value={text}
+          onChangeText={onChange}
+          keyboardAppearance={scheme}
+          textAlignVertical="top"
+          className="absolute inset-0 px-4 pb-0 pt-3.5 font-regular text-[16px] leading-[22px] text-ink"
+        />
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between pl-2 pr-4">
+        <TextButton label="Rebuild from template" onPress={onRebuild} />
+        <Text
+          variant="caption"
+          tone={tooLong ? 'danger' : 'muted'}>{`${formatNumber(
+          length,
+        )} / ${limit}`}</Text>
+      </View>
+    </Card>
+  );
+}
