@@ -2,6 +2,7 @@ import {
   AWAITING_APPROVAL,
   NO_PURCHASE,
   STORE_UNAVAILABLE,
+  billingError,
   type Billing,
   type PriceResult,
   type PurchaseResult,
@@ -9,7 +10,6 @@ import {
 import type {Phone} from './phone';
 
 const DELAY_MS = 300;
-const error = (message: string) => ({kind: 'error', message} as const);
 
 export function createBilling(phone: Phone): Billing {
   async function answer<T>(whenReached: () => T) {
@@ -18,7 +18,7 @@ export function createBilling(phone: Phone): Billing {
       resolve => storeAnswer !== 'silent' && setTimeout(resolve, DELAY_MS),
     );
     return storeAnswer === 'unavailable'
-      ? error(STORE_UNAVAILABLE)
+      ? billingError(STORE_UNAVAILABLE)
       : whenReached();
   }
 
@@ -31,7 +31,7 @@ export function createBilling(phone: Phone): Billing {
             return {kind: 'cancelled'};
           case 'pending':
             phone.setState({paymentPending: true});
-            return error(AWAITING_APPROVAL);
+            return billingError(AWAITING_APPROVAL);
           default:
             phone.setState({ownsPlus: true});
             return {kind: 'unlocked'};
@@ -39,7 +39,9 @@ export function createBilling(phone: Phone): Billing {
       }),
     restore: () =>
       answer<PurchaseResult>(() =>
-        phone.getState().ownsPlus ? {kind: 'unlocked'} : error(NO_PURCHASE),
+        phone.getState().ownsPlus
+          ? {kind: 'unlocked'}
+          : billingError(NO_PURCHASE),
       ),
     watch: onOwned =>
       phone.subscribe((now, before) => {

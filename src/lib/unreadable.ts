@@ -5,6 +5,7 @@ import {
 } from '../models/collections';
 import {Refusal} from './change';
 import type {Data, World} from './data';
+import {unlinked} from './events/plan';
 import {listOf} from './words';
 
 export const nameCollections = (collections: readonly Collection[]) =>
@@ -58,11 +59,7 @@ export function startAfresh(
     }));
   }
   if (lost.includes('events')) {
-    cleared.careItems = (cleared.careItems ?? data.careItems).map(item => ({
-      ...item,
-      eventId: null,
-      prepDone: false,
-    }));
+    cleared.careItems = (cleared.careItems ?? data.careItems).map(unlinked);
   }
   if (lost.includes('careItems')) {
     cleared.completionLogs = [];

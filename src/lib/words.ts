@@ -31,6 +31,9 @@ export const shortDay = (day: Day, today: Day) =>
 export const longDay = (day: Day, today: Day) =>
   formatDay(day, `dddd D MMMM${yearIfOther(day, today)}`);
 
+export const spanWords = ({start, end}: {start: Day; end: Day}, today: Day) =>
+  `${shortDay(start, today)} to ${shortDay(end, today)}`;
+
 const NEAR_DAYS: Record<number, string | undefined> = {
   [-1]: 'yesterday',
   0: 'today',

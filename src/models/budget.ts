@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {LIMITS, day, wholeNumber} from './fields';
+import {typedNumber} from './typed';
 
 export const budgetSchema = z
   .object({
@@ -14,4 +15,11 @@ export const budgetSchema = z
     error: 'The end cannot be before the start',
   });
 
+export const budgetFormSchema = z.object({
+  amountYen: typedNumber(budgetSchema.shape.amountYen),
+  mode: budgetSchema.shape.mode.unwrap(),
+  period: z.object({start: day, end: day}),
+});
+
 export type Budget = z.infer<typeof budgetSchema>;
+export type BudgetForm = z.output<typeof budgetFormSchema>;

@@ -58,10 +58,9 @@ export const careItemSchema = z
   });
 
 export const typedInterval = typedNumber(intervalDays);
-export const typedPrice = optionalNumber(details.shape.priceYen);
 
 const typedDetails = details.extend({
-  priceYen: typedPrice,
+  priceYen: optionalNumber(details.shape.priceYen),
   lastDone: day.nullable(),
 });
 
@@ -76,6 +75,14 @@ export const careItemFormSchema = z.discriminatedUnion('repeat', [
     intervalDays: z.string().transform(() => null),
   }),
 ]);
+
+export const prepItemFormSchema = typedDetails.pick({
+  title: true,
+  areaId: true,
+  shopId: true,
+  priceYen: true,
+});
+export const priceFormSchema = typedDetails.pick({priceYen: true});
 
 export type CareItem = z.infer<typeof careItemSchema>;
 export type ItemDetails = z.infer<typeof details>;

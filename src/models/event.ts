@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {LIMITS, day, id, requiredText, timestamp, wholeNumber} from './fields';
+import {typedNumber} from './typed';
 
 export const eventSchema = z.object({
   id,
@@ -9,4 +10,9 @@ export const eventSchema = z.object({
   createdAt: timestamp,
 });
 
+export const eventFormSchema = eventSchema
+  .pick({name: true, eventDate: true})
+  .extend({prepLeadDays: typedNumber(eventSchema.shape.prepLeadDays)});
+
 export type Event = z.infer<typeof eventSchema>;
+export type EventDetails = z.output<typeof eventFormSchema>;

@@ -3,7 +3,10 @@ export const NO_PURCHASE = 'No purchase found';
 export const AWAITING_APPROVAL =
   'Your payment is awaiting approval. Plus unlocks by itself once it clears.';
 
-type BillingError = {kind: 'error'; message: string};
+export const billingError = (message: string) =>
+  ({kind: 'error', message} as const);
+
+export type BillingError = ReturnType<typeof billingError>;
 export type PriceResult = {kind: 'price'; price: string} | BillingError;
 export type PurchaseResult =
   | {kind: 'unlocked'}

@@ -9,6 +9,7 @@ export const createCareActions = ({action}: Core) => ({
   moveItem: action(items.moveItem),
   skipItem: action(items.skipItem),
   adoptRhythm: action(items.adoptRhythm),
+  setPrice: action(items.setPrice),
   archiveItem: action(items.archiveItem),
   resumeItem: action(items.resumeItem),
   deleteItem: action(items.deleteItem),

@@ -4,6 +4,8 @@ import type {Services} from '../services';
 import {createCareActions} from './careActions';
 import {createCore} from './core';
 import {createMessageActions} from './messageActions';
+import {createPlanActions} from './planActions';
+import {createPlusActions, watchPurchases} from './plus';
 
 export type AppStore = ReturnType<typeof createAppStore>;
 
@@ -13,7 +15,7 @@ export function createAppStore(
   onProblem: (message: string) => void,
 ) {
   const core = createCore(services, onProblem);
-  const {clock} = services;
+  const {billing, clock} = services;
 
   return {
     services,
@@ -21,6 +23,8 @@ export function createAppStore(
     actions: {
       ...createCareActions(core),
       ...createMessageActions(core),
+      ...createPlanActions(core),
+      ...createPlusActions(core, billing),
       changeSettings: core.action(changeSettings),
       load: core.load,
       startAfresh: () => core.reported(core.startAfresh()),
@@ -30,6 +34,7 @@ export function createAppStore(
       core.load();
       const stops = [
         clock.subscribe(() => core.state.setState({today: dayOf(clock.now())})),
+        watchPurchases(core, billing),
       ];
       return () => stops.forEach(stop => stop());
     },

@@ -37,7 +37,7 @@ export const blankDetails = (today: Day): ItemDetails => ({
 });
 
 export const newItem = (
-  world: World,
+  world: Pick<World, 'today' | 'now' | 'newId'>,
   details: Partial<ItemDetails>,
 ): CareItem => ({
   ...blankDetails(world.today),
@@ -119,6 +119,9 @@ export function skipItem(world: World, id: string) {
 
 export const adoptRhythm = (world: World, id: string, intervalDays: number) =>
   patchItem(world, id, {intervalDays});
+
+export const setPrice = (world: World, id: string, priceYen: number | null) =>
+  patchItem(world, id, {priceYen, priceUndecided: false});
 
 export const archiveItem = (world: World, id: string) =>
   patchItem(world, id, {archived: true, nextDate: null});

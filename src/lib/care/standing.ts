@@ -61,12 +61,12 @@ export function groupToday(care: Care, today: Day) {
   };
 }
 
-/** A list's order: by due day, then those with no date, then the archive. */
+/** A list's order: by next date, then those with no date, then the archive. */
 export function groupByDate(care: Care, today: Day) {
   const active = activeStandings(care, today);
   return {
-    dated: itemsOf(active.filter(({due}) => due)),
-    undated: itemsOf(active.filter(({due}) => !due)),
+    dated: itemsOf(active.filter(({item}) => item.nextDate)),
+    undated: itemsOf(active.filter(({item}) => !item.nextDate)),
     archived: care.careItems.filter(item => item.archived).reverse(),
   };
 }

@@ -5,7 +5,7 @@ import {Refusal} from '../change';
 import type {World} from '../data';
 import {addDays, compareDays} from '../dates';
 
-type Timing = Pick<Event, 'eventDate' | 'prepLeadDays'>;
+export type Timing = Pick<Event, 'eventDate' | 'prepLeadDays'>;
 type Context = Pick<World, 'events' | 'settings' | 'today'>;
 
 export const prepDateOf = (event: Timing) =>
@@ -14,14 +14,26 @@ export const prepDateOf = (event: Timing) =>
 export const isFinished = (event: Timing, today: Day) =>
   event.eventDate < today;
 
-export const eventsByDate = (events: readonly Event[]) =>
+const eventsByDate = (events: readonly Event[]) =>
   [...events].sort((a, b) => compareDays(a.eventDate, b.eventDate));
 
-/** The earliest event from today on, or else the latest past one. */
-function nearestEvent({events, today}: Context) {
-  const sorted = eventsByDate(events);
-  return sorted.find(event => !isFinished(event, today)) ?? sorted.at(-1);
-}
+export const byPrepDate = (events: readonly Event[]) =>
+  [...events].sort((a, b) => compareDays(prepDateOf(a), prepDateOf(b)));
+
+/** Soonest first. */
+export const upcomingEvents = (events: readonly Event[], today: Day) =>
+  eventsByDate(events.filter(event => !isFinished(event, today)));
+
+/** Latest first. */
+export const pastEvents = (events: readonly Event[], today: Day) =>
+  eventsByDate(events.filter(event => isFinished(event, today))).reverse();
+
+const nearestEvent = ({events, today}: Context) =>
+  upcomingEvents(events, today)[0] ?? pastEvents(events, today)[0];
+
+/** A finished event still holds the one free place. */
+export const canAddEvent = ({events, settings}: Context) =>
+  events.length === 0 || settings.plusUnlocked;
 
 /** Without Plus, every event but the nearest is locked. */
 export const isLocked = (context: Context, event: Event) =>
@@ -34,6 +46,10 @@ export function requireEditable(context: Context, event: Event) {
   if (isFinished(event, context.today)) {
     throw new Refusal(`${event.name} is finished, so its plan cannot change.`);
   }
+  requireUnlocked(context, event);
+}
+
+export function requireUnlocked(context: Context, event: Event) {
   if (isLocked(context, event)) {
     throw new Refusal(`Changing ${event.name} needs Kempt Plus.`);
   }
