@@ -4,9 +4,11 @@ import {useMemo} from 'react';
 import {AvoidNotesScreen} from '../screens/avoidNotes/AvoidNotesScreen';
 import {AreaScreen} from '../screens/body/AreaScreen';
 import {StartersScreen} from '../screens/body/StartersScreen';
+import {BudgetLinesScreen} from '../screens/budget/BudgetLinesScreen';
 import {HistoryScreen} from '../screens/care/HistoryScreen';
 import {ItemScreen} from '../screens/care/ItemScreen';
 import {ComposerScreen} from '../screens/composer/ComposerScreen';
+import {EventEditorScreen} from '../screens/events/EventEditorScreen';
 import {ItemEditorScreen} from '../screens/itemEditor/ItemEditorScreen';
 import {ShopEditorScreen} from '../screens/shops/ShopEditorScreen';
 import {ShopsScreen} from '../screens/shops/ShopsScreen';
@@ -33,6 +35,8 @@ export function RootNavigator() {
         <Stack.Screen name="Shops" component={ShopsScreen} />
         <Stack.Screen name="ShopEditor" component={ShopEditorScreen} />
         <Stack.Screen name="Composer" component={ComposerScreen} />
+        <Stack.Screen name="EventEditor" component={EventEditorScreen} />
+        <Stack.Screen name="BudgetLines" component={BudgetLinesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

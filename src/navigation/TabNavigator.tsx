@@ -2,12 +2,19 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import {PersonStanding, Sun} from '../constants/icons';
+import {CalendarHeart, PersonStanding, Sun, Wallet} from '../constants/icons';
 import {BodyScreen} from '../screens/body/BodyScreen';
+import {BudgetScreen} from '../screens/budget/BudgetScreen';
+import {EventsScreen} from '../screens/events/EventsScreen';
 import {TodayScreen} from '../screens/today/TodayScreen';
 import {TabBar} from './components/TabBar';
 
-const ICONS = {Today: Sun, Body: PersonStanding};
+const ICONS = {
+  Today: Sun,
+  Body: PersonStanding,
+  Events: CalendarHeart,
+  Budget: Wallet,
+};
 
 const Tab = createBottomTabNavigator<Record<keyof typeof ICONS, undefined>>();
 const drawTabBar = (props: BottomTabBarProps) => (
@@ -21,6 +28,8 @@ export function TabNavigator() {
       screenOptions={{headerShown: false, freezeOnBlur: true}}>
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Body" component={BodyScreen} />
+      <Tab.Screen name="Events" component={EventsScreen} />
+      <Tab.Screen name="Budget" component={BudgetScreen} />
     </Tab.Navigator>
   );
 }

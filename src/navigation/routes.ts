@@ -3,6 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type {Figure, Period} from '../lib/budget';
 import type {AreaKey} from '../models/careItem';
 
 export type Routes = {
@@ -16,6 +17,8 @@ export type Routes = {
   Shops: undefined;
   ShopEditor: {shopId?: string};
   Composer: {shopId?: string; itemId?: string; draftId?: string};
+  EventEditor: {eventId?: string};
+  BudgetLines: {figure: Figure; period: Period};
 };
 
 export type ScreenProps<R extends keyof Routes> = NativeStackScreenProps<

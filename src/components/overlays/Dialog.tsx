@@ -15,7 +15,7 @@ export interface DialogProps {
   /** Null leaves only the one button. */
   cancel?: string | null;
   destructive?: boolean;
-  busy?: boolean;
+  disabled?: boolean;
   children?: ReactNode;
   onAccept(): void;
   onDismiss(): void;
@@ -27,7 +27,7 @@ export function Dialog({
   accept,
   cancel = 'Cancel',
   destructive,
-  busy,
+  disabled,
   children,
   onAccept,
   onDismiss,
@@ -67,7 +67,7 @@ export function Dialog({
             <Button
               label={accept}
               look={destructive ? 'danger' : 'filled'}
-              disabled={busy}
+              disabled={disabled}
               onPress={onAccept}
             />
           </Columns>

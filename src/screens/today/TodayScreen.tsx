@@ -2,9 +2,10 @@ import {useCallback, useMemo, useState} from 'react';
 import {CardList, block, section} from '../../components/CardList';
 import {IconButton} from '../../components/IconButton';
 import {Plus} from '../../constants/icons';
-import {useCare, useToday} from '../../hooks/useStore';
+import {useCare, useData, useToday} from '../../hooks/useStore';
 import {groupToday} from '../../lib/care/standing';
 import {countExerciseDays, planWeek} from '../../lib/care/week';
+import {byPrepDate, upcomingEvents} from '../../lib/events/status';
 import {longDay} from '../../lib/words';
 import type {CareItem} from '../../models/careItem';
 import type {Day} from '../../models/fields';
@@ -12,6 +13,7 @@ import {TabScreen} from '../../navigation/components/TabScreen';
 import {useStack} from '../../navigation/routes';
 import {NothingDue} from './components/NothingDue';
 import {otherDayParts} from './components/otherDay';
+import {PrepDateRow} from './components/PrepDateRow';
 import {ProgressCard} from './components/ProgressCard';
 import {DoneRow, DueRow} from './components/TodayRows';
 import {useRowTaps} from './useRowTaps';
@@ -22,6 +24,7 @@ export function TodayScreen() {
   const stack = useStack();
   const today = useToday();
   const care = useCare();
+  const events = useData(state => state.events);
   const taps = useRowTaps();
   // Null follows today, across midnight too.
   const [otherDay, setOtherDay] = useState<Day | null>(null);
@@ -67,6 +70,12 @@ export function TodayScreen() {
             aside: due.length === 0 ? GUIDE : undefined,
             rows: comingUp,
             draw: drawDue,
+          }),
+          section({
+            key: 'events',
+            title: 'Getting ready',
+            rows: byPrepDate(upcomingEvents(events, today)),
+            draw: event => <PrepDateRow event={event} />,
           }),
         ]
       : otherDayParts(week.find(plan => plan.day === selected)!, today, () =>

@@ -4,6 +4,16 @@ import {SwitchRow} from '../../../components/SwitchRow';
 import {TextButton} from '../../../components/TextButton';
 import type {ItemFormProps} from '../useItemForm';
 
+/** Makes a TextField the price field, with its one-tap "Free". */
+export const priceFieldProps = (onFree: () => void) =>
+  ({
+    name: 'priceYen',
+    label: 'Price (¥)',
+    placeholder: 'Optional',
+    inputMode: 'numeric',
+    trailing: <TextButton label="Free" onPress={onFree} />,
+  } as const);
+
 export function PriceFields({form: {control, setValue}}: ItemFormProps) {
   const undecided = useController({control, name: 'priceUndecided'}).field;
 
@@ -14,14 +24,7 @@ export function PriceFields({form: {control, setValue}}: ItemFormProps) {
 
   return (
     <>
-      <TextField
-        control={control}
-        name="priceYen"
-        label="Price (¥)"
-        placeholder="Optional"
-        inputMode="numeric"
-        trailing={<TextButton label="Free" onPress={makeFree} />}
-      />
+      <TextField control={control} {...priceFieldProps(makeFree)} />
       <SwitchRow
         label="Price undecided"
         hint="Left out of totals for now"

@@ -11,6 +11,7 @@ import {nextAfter} from '../../../lib/care/cycle';
 import {typedInterval, type Repeat} from '../../../models/careItem';
 import type {Day} from '../../../models/fields';
 import type {ItemFormProps} from '../useItemForm';
+import {EventField} from './EventField';
 
 const REPEATS: Record<Repeat, string> = {
   once: 'Once',
@@ -25,11 +26,8 @@ interface Props extends ItemFormProps {
   archived: boolean;
 }
 
-export function WhenFields({
-  form: {control, setValue},
-  isNew,
-  archived,
-}: Props) {
+export function WhenFields({form, isNew, archived}: Props) {
+  const {control, setValue} = form;
   const today = useToday();
   const repeat = useController({control, name: 'repeat'}).field;
   const lastDone = useController({control, name: 'lastDone'}).field;
@@ -105,6 +103,7 @@ export function WhenFields({
         value={locked.value}
         onChange={locked.onChange}
       />
+      <EventField form={form} />
     </Card>
   );
 }
