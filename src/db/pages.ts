@@ -1,8 +1,6 @@
 import {editChunks, type Edits} from '../lib/change';
+import {utf8Length} from '../lib/text';
 import type {AnyRecord} from '../models/collections';
-
-// Hermes has TextEncoder, but React Native's types leave it out.
-declare const TextEncoder: new () => {encode(text: string): Uint8Array};
 
 /** Android cannot read back a value over 2 MB, and on some phones 1 MB. */
 export const PAGE_BYTES = 256 * 1024;
@@ -12,16 +10,13 @@ export interface Page {
   records: readonly AnyRecord[];
 }
 
-const encoder = new TextEncoder();
-const bytesOf = (text: string) => encoder.encode(text).length;
-
 /** Adds records to the page `start`, continuing on new ones as each fills. */
 function fill(start: readonly AnyRecord[], added: readonly AnyRecord[]) {
   let page = [...start];
-  let bytes = bytesOf(JSON.stringify(start));
+  let bytes = utf8Length(JSON.stringify(start));
   const pages: (readonly AnyRecord[])[] = [page];
   for (const record of added) {
-    const size = bytesOf(JSON.stringify(record)) + ','.length;
+    const size = utf8Length(JSON.stringify(record)) + ','.length;
     if (bytes + size > PAGE_BYTES) {
       page = [];
       bytes = '[]'.length;
@@ -56,7 +51,7 @@ export function editPages(before: readonly Page[], edits: Edits<AnyRecord>) {
   function place(records: readonly AnyRecord[], number = unused++) {
     const text = JSON.stringify(records);
     // Edits can swell a full page. It is split well before a phone refuses it.
-    if (bytesOf(text) > 2 * PAGE_BYTES) {
+    if (utf8Length(text) > 2 * PAGE_BYTES) {
       fill([], records).forEach(part => place(part));
     } else {
       pages.push({number, records});

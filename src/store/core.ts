@@ -18,6 +18,7 @@ import {
 } from '../models/collections';
 import type {Day} from '../models/fields';
 import type {Services} from '../services';
+import {attempt, type Outcome} from './outcome';
 
 /** Always what is stored: a change shows only once it is written. */
 export interface State extends Data {
@@ -25,10 +26,6 @@ export interface State extends Data {
   today: Day;
   unreadable: readonly Collection[];
 }
-
-export type Outcome<T = unknown> =
-  | {ok: true; result: T}
-  | {ok: false; message: string};
 
 type Ruling = Change & {result?: unknown};
 
@@ -67,13 +64,7 @@ export function createCore(
 
   let queue: Promise<unknown> = Promise.resolve();
   function enqueue<T>(task: () => T | Promise<T>): Promise<Outcome<T>> {
-    const outcome = queue.then(task).then(
-      (result): Outcome<T> => ({ok: true, result}),
-      (error: unknown): Outcome<T> => ({
-        ok: false,
-        message: error instanceof Refusal ? error.message : WRITE_FAILED,
-      }),
-    );
+    const outcome = attempt(queue.then(task), WRITE_FAILED);
     queue = outcome;
     return outcome;
   }

@@ -1,11 +1,13 @@
 import {dayOf} from '../lib/dates';
 import {changeSettings} from '../lib/settings';
 import type {Services} from '../services';
+import {createBackupActions} from './backupActions';
 import {createCareActions} from './careActions';
 import {createCore} from './core';
 import {createMessageActions} from './messageActions';
 import {createPlanActions} from './planActions';
 import {createPlusActions, watchPurchases} from './plus';
+import {keepRemindersScheduled} from './reminders';
 
 export type AppStore = ReturnType<typeof createAppStore>;
 
@@ -25,6 +27,7 @@ export function createAppStore(
       ...createMessageActions(core),
       ...createPlanActions(core),
       ...createPlusActions(core, billing),
+      ...createBackupActions(core, services),
       changeSettings: core.action(changeSettings),
       load: core.load,
       startAfresh: () => core.reported(core.startAfresh()),
@@ -35,6 +38,7 @@ export function createAppStore(
       const stops = [
         clock.subscribe(() => core.state.setState({today: dayOf(clock.now())})),
         watchPurchases(core, billing),
+        keepRemindersScheduled(core, services),
       ];
       return () => stops.forEach(stop => stop());
     },

@@ -7,6 +7,7 @@ import {
   type PurchaseResult,
 } from '../services/billing';
 import type {Core} from './core';
+import {unwrap} from './outcome';
 
 const PRICE_WAIT_MS = 15_000;
 /** Long enough to sign in and confirm in the store's own sheet. */
@@ -48,8 +49,5 @@ export function createPlusActions(core: Core, billing: Billing) {
 /** Unlocks Plus whenever a payment clears, with or without the sheet open. */
 export const watchPurchases = (core: Core, billing: Billing) =>
   billing.watch(async () => {
-    const saved = await unlock(core);
-    if (!saved.ok) {
-      throw new Error(saved.message);
-    }
+    unwrap(await unlock(core));
   });

@@ -12,7 +12,7 @@ import {nearDay, shortDay} from '../../lib/words';
 import type {CareItem} from '../../models/careItem';
 import type {CompletionLog} from '../../models/completionLog';
 import type {Day} from '../../models/fields';
-import type {Outcome} from '../../store/core';
+import type {Outcome} from '../../store/outcome';
 
 /** What the user can do to a care item, each with its questions and its toast. */
 export function useCareFlows() {

@@ -1,0 +1,72 @@
+import {shallow} from 'zustand/vanilla/shallow';
+import {planReminders} from '../lib/reminders';
+import {changeSettings} from '../lib/settings';
+import type {Services} from '../services';
+import type {Core, State} from './core';
+
+/** Merges a burst of changes, and keeps the work off the tap's path. */
+const SETTLE_MS = 500;
+
+// `lastScheduledAt` is left out, so that a pass does not start another.
+const inputsOf = ({loaded, careItems, history, events, settings}: State) => ({
+  loaded,
+  careItems,
+  history,
+  events,
+  on: settings.notificationsOn,
+  time: settings.notifyTime,
+  names: settings.namesInReminders,
+});
+
+/** The one listener that keeps pending notifications in step with the records. */
+export function keepRemindersScheduled(
+  core: Core,
+  {notifier, clock}: Pick<Services, 'notifier' | 'clock'>,
+) {
+  async function pass() {
+    const plan = await core.read(
+      world => world.settings.notificationsOn && planReminders(world),
+    );
+    // With records unreadable, what is pending is better than an empty plan.
+    if (!plan.ok) {
+      return;
+    }
+    await notifier.cancelAll();
+    if (!plan.result) {
+      return;
+    }
+    if (!(await notifier.hasPermission())) {
+      await core.commit(world =>
+        changeSettings(world, {notificationsOn: false}),
+      );
+      return;
+    }
+    await Promise.allSettled(
+      plan.result.map(({id, at, title}) => notifier.schedule(id, at, title)),
+    );
+    await core.commit(world =>
+      changeSettings(world, {lastScheduledAt: world.now}),
+    );
+  }
+
+  let passes = Promise.resolve();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function request() {
+    timer ??= setTimeout(() => {
+      passes = passes.then(() => {
+        timer = undefined;
+        // The next change or return to the foreground tries again.
+        return pass().catch(() => {});
+      });
+    }, SETTLE_MS);
+  }
+
+  const stops = [
+    core.state.subscribe(
+      (now, before) => shallow(inputsOf(now), inputsOf(before)) || request(),
+    ),
+    clock.subscribe(request),
+    () => clearTimeout(timer),
+  ];
+  return () => stops.forEach(stop => stop());
+}
