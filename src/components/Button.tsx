@@ -1,7 +1,8 @@
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Button as PaperButton} from 'react-native-paper';
 import {useTokens} from '../themes/ThemeProvider';
 import {Icon, type Glyph} from './Icon';
+import {Spinner} from './Spinner';
 
 export const BUTTON_LOOKS = {
   filled: {ground: 'accent', tone: 'onAccent'},
@@ -43,9 +44,7 @@ export function Button({
     icon && !busy ? (
       <Icon glyph={icon} tone={disabled ? 'track' : tone} size={18} />
     ) : (
-      <View aria-hidden>
-        <ActivityIndicator color={colors.muted} />
-      </View>
+      <Spinner />
     );
   const hasIcon = icon || busy;
 

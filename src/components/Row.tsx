@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {ChevronRight} from '../constants/icons';
 import {Icon, type Glyph} from './Icon';
+import {Spinner} from './Spinner';
 import {Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
 import {useLargeText} from './useRoom';
@@ -20,6 +21,7 @@ export interface RowProps extends Omit<TouchableProps, 'children'> {
   /** Shown at the end, as part of the row. */
   value?: ReactNode;
   chevron?: boolean;
+  busy?: boolean;
   /** A control of its own at the end, outside the row's tap. */
   control?: ReactNode;
 }
@@ -33,6 +35,7 @@ export function Row({
   children,
   value,
   chevron,
+  busy,
   control,
   ...touch
 }: RowProps) {
@@ -60,7 +63,8 @@ export function Row({
         {stacked && shownValue}
       </View>
       {!stacked && shownValue}
-      {chevron && <Icon glyph={ChevronRight} tone="muted" size={18} />}
+      {busy && <Spinner />}
+      {chevron && !busy && <Icon glyph={ChevronRight} tone="muted" size={18} />}
     </>
   );
   const layout = `min-h-[54px] flex-row items-center gap-3 px-3.5 py-3 ${
@@ -70,7 +74,7 @@ export function Row({
   return (
     <View className={stacked ? '' : 'flex-row items-center'}>
       {touch.onPress ? (
-        <Touchable className={layout} {...touch}>
+        <Touchable aria-busy={busy} className={layout} {...touch}>
           {content}
         </Touchable>
       ) : (

@@ -10,6 +10,7 @@ import {ItemScreen} from '../screens/care/ItemScreen';
 import {ComposerScreen} from '../screens/composer/ComposerScreen';
 import {EventEditorScreen} from '../screens/events/EventEditorScreen';
 import {ItemEditorScreen} from '../screens/itemEditor/ItemEditorScreen';
+import {PrivacyScreen} from '../screens/settings/PrivacyScreen';
 import {ShopEditorScreen} from '../screens/shops/ShopEditorScreen';
 import {ShopsScreen} from '../screens/shops/ShopsScreen';
 import {navigationTheme} from '../themes/libraryThemes';
@@ -37,6 +38,7 @@ export function RootNavigator() {
         <Stack.Screen name="Composer" component={ComposerScreen} />
         <Stack.Screen name="EventEditor" component={EventEditorScreen} />
         <Stack.Screen name="BudgetLines" component={BudgetLinesScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

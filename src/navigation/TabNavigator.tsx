@@ -2,10 +2,17 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import {CalendarHeart, PersonStanding, Sun, Wallet} from '../constants/icons';
+import {
+  CalendarHeart,
+  PersonStanding,
+  Settings,
+  Sun,
+  Wallet,
+} from '../constants/icons';
 import {BodyScreen} from '../screens/body/BodyScreen';
 import {BudgetScreen} from '../screens/budget/BudgetScreen';
 import {EventsScreen} from '../screens/events/EventsScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {TodayScreen} from '../screens/today/TodayScreen';
 import {TabBar} from './components/TabBar';
 
@@ -14,6 +21,7 @@ const ICONS = {
   Body: PersonStanding,
   Events: CalendarHeart,
   Budget: Wallet,
+  Settings,
 };
 
 const Tab = createBottomTabNavigator<Record<keyof typeof ICONS, undefined>>();
@@ -30,6 +38,7 @@ export function TabNavigator() {
       <Tab.Screen name="Body" component={BodyScreen} />
       <Tab.Screen name="Events" component={EventsScreen} />
       <Tab.Screen name="Budget" component={BudgetScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -19,6 +19,7 @@ export type Routes = {
   Composer: {shopId?: string; itemId?: string; draftId?: string};
   EventEditor: {eventId?: string};
   BudgetLines: {figure: Figure; period: Period};
+  Privacy: undefined;
 };
 
 export type ScreenProps<R extends keyof Routes> = NativeStackScreenProps<

@@ -106,5 +106,11 @@ export function tokensOf(palette: PaletteKey, scheme: Scheme) {
   return {scheme, gradient, colors: {...NEUTRALS[scheme], ...shades}};
 }
 
+/** A small gradient that stands for a palette in Settings. */
+export function swatchOf(palette: PaletteKey) {
+  const {light, dark} = PALETTES[palette];
+  return [light.accent, light.accent, dark.accent, light.gradient[0]!];
+}
+
 export type Tokens = ReturnType<typeof tokensOf>;
 export type ColorName = keyof Tokens['colors'];
