@@ -1,6 +1,6 @@
-import {AppState} from 'react-native';
 import {addDays, dayOf, instantAt} from '../lib/dates';
 import type {Clock} from '../services/clock';
+import {onForeground} from './foreground';
 
 export const clock: Clock = {
   now: () => new Date(),
@@ -19,14 +19,10 @@ export const clock: Clock = {
     }
     waitForMidnight();
     // Timers sleep in the background, and the time zone may have changed.
-    const foreground = AppState.addEventListener('change', status => {
-      if (status === 'active') {
-        tick();
-      }
-    });
+    const stopListening = onForeground(tick);
     return () => {
       clearTimeout(timer);
-      foreground.remove();
+      stopListening();
     };
   },
 };

@@ -1,0 +1,18 @@
+import type {Services} from '../services';
+import {billing} from './billing';
+import {clock} from './clock';
+import {files} from './files';
+import {handOffs} from './handOffs';
+import {notifier} from './notifier';
+import {Picker} from './Picker';
+import {storage} from './storage';
+
+export const services: Services = {
+  storage,
+  clock,
+  billing,
+  notifier,
+  files,
+  handOffs,
+  Picker,
+};
