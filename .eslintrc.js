@@ -142,7 +142,11 @@ module.exports = {
         ],
       },
     },
-    {files: ['test/**'], env: {jest: true, node: true, es2021: true}},
+    {
+      files: ['test/**'],
+      env: {jest: true, node: true, es2021: true},
+      globals: {setTimeZone: 'readonly'},
+    },
     {files: ['dev/**', 'test/browser/**'], env: {browser: true}},
     {
       files: ['*.mjs'],

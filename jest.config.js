@@ -1,6 +1,7 @@
 module.exports = {
   preset: '@react-native/jest-preset',
   testMatch: ['<rootDir>/test/**/*.test.js'],
+  testEnvironment: './test/support/environment.js',
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],

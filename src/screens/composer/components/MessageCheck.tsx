@@ -105,7 +105,13 @@ export function MessageCheck({
       {!!edited && (
         <Notice
           text={`You edited ${edited}, so your latest choice is not in the message.`}
-          actions={[{label: 'Rebuild from template', onPress: onRebuild}]}
+          actions={[
+            {
+              label: 'Rebuild from template',
+              about: 'with your latest choices',
+              onPress: onRebuild,
+            },
+          ]}
         />
       )}
     </View>
