@@ -40,7 +40,7 @@ export function Chip({
       <Text
         variant={selected ? 'strong' : 'small'}
         tone={tone}
-        className="shrink">
+        className="min-w-0 shrink">
         {label}
       </Text>
     </Touchable>

@@ -13,6 +13,8 @@ export function useScrollProps() {
     contentContainerStyle: {flexGrow: 1, paddingBottom: use(Clearance)},
     keyboardShouldPersistTaps: 'handled',
     showsVerticalScrollIndicator: false,
+    // Lets a hardware keyboard scroll content that has no focusable child.
+    focusable: true,
   } as const;
 }
 
