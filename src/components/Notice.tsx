@@ -22,7 +22,7 @@ export function Notice({
     <View
       aria-live="polite"
       className={`flex-row flex-wrap items-center justify-end rounded-control px-1.5 ${TINTS[tone]}`}>
-      <View className="min-h-11 flex-1 basis-44 flex-row items-center gap-2.5 px-2 py-2.5">
+      <View className="min-h-11 flex-1 basis-52 flex-row items-center gap-2.5 px-2 py-2.5">
         <Icon glyph={icon} tone={tone} size={18} />
         <Text variant="small" tone={tone} className="min-w-0 flex-1">
           {text}

@@ -1,4 +1,4 @@
-import {createContext, use, type ReactNode} from 'react';
+import {createContext, use, type ReactNode, type Ref} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTokens} from '../themes/ThemeProvider';
@@ -19,14 +19,16 @@ export function useScrollProps() {
 }
 
 export function Scroll({
+  ref,
   centred,
   children,
 }: {
+  ref?: Ref<ScrollView>;
   centred?: boolean;
   children: ReactNode;
 }) {
   return (
-    <ScrollView {...useScrollProps()}>
+    <ScrollView ref={ref} {...useScrollProps()}>
       <View
         className={`grow gap-2.5 pb-2.5 ${centred ? 'justify-center' : ''}`}>
         {children}

@@ -1,12 +1,9 @@
 import fc from 'fast-check';
 import {aNote, anItem} from '../../dev/sample/builders';
-import {
-  addNote,
-  missingNotes,
-  watchReasons,
-} from '../../src/lib/messages/check';
+import {addNote, missingNotes} from '../../src/lib/messages/check';
 import {firstChoices, toRequest} from '../../src/lib/messages/choices';
 import {followChoices, freshDraft} from '../../src/lib/messages/draft';
+import {watchReasons} from '../../src/lib/messages/reasons';
 import {joinSections, writeSections} from '../../src/lib/messages/template';
 import {comparable} from '../../src/lib/text';
 import {TODAY, anyDay, anyText} from '../support/arbitraries';

@@ -1,38 +1,14 @@
-import {screen} from '@testing-library/react-native';
-import {aNote, aShop, anItem} from '../../dev/sample/builders';
+import {aNote} from '../../dev/sample/builders';
 import {control, flip, launch, pickDay, shows, tap, type} from '../support/app';
-
-const shop = aShop('Salon Aoba', {
-  phone: '03-0000-0000',
-  note: 'Rude receptionist',
-});
-const atShop = {
-  kind: 'shop',
-  shopId: shop.id,
-  priceYen: 5500,
-  notes: 'Thinning on top',
-};
-const haircut = anItem('Haircut', {
-  ...atShop,
-  content: 'just a trim',
-  nextDate: '2027-01-02',
-});
-const colour = anItem('Colour', {...atShop, nextDate: '2027-01-09'});
-const dye = aNote('Diamine dye', {reason: 'Itchy scalp'});
-
-const message = () => screen.getByLabelText('Message').props.value;
-const edit = (from, to) => type('Message', message().replace(from, to));
-
-async function compose(avoidNotes, title = /^Haircut/) {
-  const app = await launch({
-    shops: [shop],
-    careItems: [colour, haircut],
-    avoidNotes,
-  });
-  await tap(title);
-  await tap('Message');
-  return app;
-}
+import {
+  colour,
+  dye,
+  editMessage,
+  getMessage,
+  haircut,
+  openComposer,
+  shop,
+} from '../support/composer';
 
 test('from a shop, Copy takes the edited text, and nothing is dialled, opened or shared', async () => {
   const app = await launch({
@@ -44,7 +20,7 @@ test('from a shop, Copy takes the edited text, and nothing is dialled, opened or
   await tap(/^Shops/);
   await tap(/^Salon Aoba/);
   await tap('Message');
-  await edit('Thank you.', 'Many thanks, Rin');
+  await editMessage('Thank you.', 'Many thanks, Rin');
   await tap('Copy');
 
   const text = `Hello Salon Aoba,
@@ -60,8 +36,8 @@ Many thanks, Rin`;
 });
 
 test('each choice rewrites its own section and keeps edits elsewhere', async () => {
-  await compose([dye, aNote('Hot water', {type: 'care'})], /^Colour/);
-  await edit('Hello Salon Aoba,', 'Hi Mika,');
+  await openComposer([dye, aNote('Hot water', {type: 'care'})], /^Colour/);
+  await editMessage('Hello Salon Aoba,', 'Hi Mika,');
   await tap('Haircut', 'checkbox');
   await tap('Hot water', 'checkbox');
   await flip('Include my reasons');
@@ -70,7 +46,7 @@ test('each choice rewrites its own section and keeps edits elsewhere', async () 
   await tap('Add a date');
   await pickDay('2027-01-12');
 
-  expect(message()).toBe(`Hi Mika,
+  expect(getMessage()).toBe(`Hi Mika,
 
 I would like to book the following, please:
 1. Colour
@@ -87,20 +63,20 @@ Thank you.`);
 });
 
 test('a section that was edited is left alone, with an offer to rebuild that asks first', async () => {
-  await compose([dye]);
-  await edit('just a trim', 'short');
+  await openComposer([dye]);
+  await editMessage('just a trim', 'short');
   await tap('Colour', 'checkbox');
-  expect(message()).toContain('Haircut (short)');
+  expect(getMessage()).toContain('Haircut (short)');
   expect(shows(/You edited the service/)).toBe(true);
   await tap('Rebuild from template, with your latest choices');
   await tap('Rebuild');
-  expect(message()).toContain('2. Colour');
+  expect(getMessage()).toContain('2. Colour');
 });
 
 test('a note counts only as its own line, and Copy and Share repeat the warning', async () => {
-  const app = await compose([aNote('Alcohol'), aNote('Cetyl alcohol')]);
-  const whole = message();
-  await edit('- Alcohol\n', '');
+  const app = await openComposer([aNote('Alcohol'), aNote('Cetyl alcohol')]);
+  const whole = getMessage();
+  await editMessage('- Alcohol\n', '');
   expect(shows('Not in this message: Alcohol')).toBe(true);
   await tap('Share');
   await tap('Cancel');
@@ -115,34 +91,34 @@ test('a note counts only as its own line, and Copy and Share repeat the warning'
 });
 
 test('a reason left in an edited list is named once reasons go off, with Remove', async () => {
-  await compose([dye]);
+  await openComposer([dye]);
   await flip('Include my reasons');
-  await edit('Please avoid this ingredient:', 'None of this, please:');
+  await editMessage('Please avoid this ingredient:', 'None of this, please:');
   await flip('Include my reasons');
   await tap('Remove, Itchy scalp');
-  expect(message()).toContain(
+  expect(getMessage()).toContain(
     'None of this, please:\n- Diamine dye\n\nThank you.',
   );
 });
 
 test('a note added without leaving joins the message', async () => {
-  await compose([]);
+  await openComposer([]);
   await tap('Add a note');
   await type('What to avoid', 'エタノール');
   await type('Reason', 'Stings');
   await tap('Save');
-  expect(message()).toContain(
+  expect(getMessage()).toContain(
     'Please avoid this ingredient:\n- エタノール\n\nThank you.',
   );
 });
 
 test('a resumed draft is checked against today’s notes, and saves over itself', async () => {
-  const app = await compose([dye]);
-  await edit('Thank you.', 'See you soon');
+  const app = await openComposer([dye]);
+  await editMessage('Thank you.', 'See you soon');
   await tap('Save draft');
   await tap('Back');
   await tap('Message');
-  expect(message()).toContain('Thank you.');
+  expect(getMessage()).toContain('Thank you.');
   await tap('Add a note');
   await type('What to avoid', 'Menthol');
   await tap('Save');
@@ -166,9 +142,9 @@ test('with 200 notes nothing is cut, the choices fold, and typing does not redra
   const notes = Array.from({length: 200}, (_, i) =>
     aNote(`Ingredient number ${i}`),
   );
-  const app = await compose(notes);
+  const app = await openComposer(notes);
   const drawn = control('200 of 200 chosen').props;
-  await edit('Thank you.', 'Thanks');
+  await editMessage('Thank you.', 'Thanks');
   expect(control('200 of 200 chosen').props).toBe(drawn);
 
   expect(control('Save draft')).toBeDisabled();
@@ -180,10 +156,28 @@ test('with 200 notes nothing is cut, the choices fold, and typing does not redra
 });
 
 test('the check says so when the notes could not be loaded', async () => {
-  const app = await compose([dye]);
+  const app = await openComposer([dye]);
   app.storage.failReadsOf = 'avoidNotes';
   await app.relaunch();
   await tap(/^Haircut/);
   await tap('Message');
   expect(shows(/has not been checked against them/)).toBe(true);
+});
+
+test('leaving with a typed service asks first', async () => {
+  await openComposer([]);
+  await tap('Add a service');
+  await type('Service', 'Head spa');
+  await tap('Add');
+  await tap('Back');
+  expect(shows('Discard your changes?')).toBe(true);
+});
+
+test('a message takes at most three preferred dates', async () => {
+  await openComposer([]);
+  for (const day of ['2027-01-11', '2027-01-12', '2027-01-13']) {
+    await tap('Add a date');
+    await pickDay(day);
+  }
+  expect(shows('Add a date')).toBe(false);
 });

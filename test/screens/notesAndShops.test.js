@@ -109,3 +109,26 @@ test('deleting a shop keeps its items, and its drafts pass to the composer with 
   await tap(/^Saved yesterday/);
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello again');
 });
+
+describe('imported notes with the same text', () => {
+  const avoidNotes = [
+    aNote('Wax'),
+    aNote('Wax', {type: 'care', reason: 'Burns'}),
+  ];
+
+  test('can be edited', async () => {
+    const app = await open(/^Avoid notes/, {avoidNotes});
+    await tap(/Burns/);
+    await type('Reason', 'Stings');
+    await tap('Save');
+    expect((await app.stored()).avoidNotes[1].reason).toBe('Stings');
+  });
+
+  test('are restored by Undo', async () => {
+    const app = await open(/^Avoid notes/, {avoidNotes});
+    await tap(/Burns/);
+    await tap('Delete this note');
+    await tap('Undo');
+    expect((await app.stored()).avoidNotes).toEqual(avoidNotes);
+  });
+});

@@ -1,10 +1,15 @@
 import type {AvoidNote} from '../../models/avoidNote';
 import {comparable} from '../text';
 import {insertSection, type Draft} from './draft';
-import {AVOID_HEADINGS, avoidHeading, noteLines} from './template';
+import {
+  AVOID_HEADINGS,
+  REASON_LABEL,
+  avoidHeading,
+  noteLines,
+} from './template';
 
 const BULLET = /^\s*[-–—•*・]/;
-const REASON_LABEL = /^\s+Reason:\s*/;
+const INDENT = /^\s+\S/;
 
 const listEntry = (line: string) =>
   BULLET.test(line) ? comparable(line.replace(BULLET, '')) : null;
@@ -15,7 +20,43 @@ export function missingNotes(text: string, notes: readonly AvoidNote[]) {
   return notes.filter(note => !listed.has(comparable(note.text)));
 }
 
-/** Puts a note back in its list, in its place among `notes`. */
+/** Returns the `notes` that have a list line in `text`. */
+export function findListedNotes(text: string, notes: readonly AvoidNote[]) {
+  const missing = new Set(missingNotes(text, notes));
+  return notes.filter(note => !missing.has(note));
+}
+
+/** Removes the list line of `note` and the indented lines that continue it. */
+export function removeNote(text: string, note: AvoidNote): string {
+  const keptLines = [];
+  let isInNote = false;
+  for (const line of text.split('\n')) {
+    if (BULLET.test(line) || !INDENT.test(line)) {
+      isInNote = listEntry(line) === comparable(note.text);
+    }
+    if (!isInNote) {
+      keptLines.push(line);
+    }
+  }
+  return keptLines.join('\n');
+}
+
+/** Removes the reason line of `note` unless it follows a note with the same reason. */
+function removeOrphanedReason(
+  lines: string[],
+  note: AvoidNote,
+  notes: readonly AvoidNote[],
+) {
+  const [, reasonLine] = noteLines(note, true);
+  const owners = notes.filter(other => other.reason === note.reason);
+  return lines.filter(
+    (line, index) =>
+      line !== reasonLine ||
+      findListedNotes(lines[index - 1] ?? '', owners).length > 0,
+  );
+}
+
+/** Inserts `note` into its list, keeping the order of `notes`. */
 export function addNote(
   draft: Draft,
   note: AvoidNote,
@@ -23,7 +64,7 @@ export function addNote(
   withReasons: boolean,
 ): string {
   const added = noteLines(note, withReasons);
-  const lines = draft.text.split('\n');
+  const lines = removeOrphanedReason(draft.text.split('\n'), note, notes);
   const heading = lines.findIndex(line =>
     AVOID_HEADINGS[note.type].includes(line.trim()),
   );
@@ -47,78 +88,4 @@ export function addNote(
   lines[heading] = avoidHeading(note.type, list.filter(listEntry).length + 1);
   lines.splice(heading + 1 + (next < 0 ? list.length : next), 0, ...added);
   return lines.join('\n');
-}
-
-const LETTER = 'a-z0-9à-öø-ÿ';
-
-/** Finds a phrase in any case and spacing, but not inside a longer word. */
-function phrasePattern(phrase: string) {
-  const isLetter = new RegExp(`[${LETTER}]`, 'i');
-  const words = phrase
-    .replace(/[.*+?^${}()|[\]\\]/g, '\\$&')
-    .replace(/\s+/g, '\\s+');
-  const start = isLetter.test(phrase.charAt(0)) ? `(?<![${LETTER}])` : '';
-  const end = isLetter.test(phrase.slice(-1)) ? `(?![${LETTER}])` : '';
-  return new RegExp(start + words + end, 'gi');
-}
-
-/**
- * Finds and removes private reasons. `template` is the message as written with
- * reasons off: its lines give nothing away, even where a reason has their words.
- */
-export function watchReasons(notes: readonly AvoidNote[], template: string) {
-  const harmless = new Set([
-    ...template.split('\n').filter(Boolean),
-    ...Object.values(AVOID_HEADINGS).flat(),
-    ...notes.flatMap(note => noteLines(note, false)),
-  ]);
-  const patterns = new Map(
-    notes.flatMap(({reason}) =>
-      reason ? [[reason, phrasePattern(reason)]] : [],
-    ),
-  );
-
-  /** The text in parts: each harmless line, and the passages between them. */
-  function passages(text: string) {
-    const parts: {own: boolean; lines: string[]}[] = [];
-    for (const line of text.split('\n')) {
-      const own = !harmless.has(line);
-      if (own && parts.at(-1)?.own) {
-        parts.at(-1)!.lines.push(line);
-      } else {
-        parts.push({own, lines: [line]});
-      }
-    }
-    return parts;
-  }
-
-  // A saved draft may hold a reason that its note no longer has.
-  const labelled = (line: string) =>
-    REASON_LABEL.test(line) ? line.replace(REASON_LABEL, '').trim() : '';
-
-  return {
-    find(text: string): string[] {
-      const own = text.split('\n').filter(line => !harmless.has(line));
-      const prose = own.filter(line => !labelled(line)).join('\n');
-      const inProse = [...patterns].filter(
-        ([, pattern]) => prose.search(pattern) >= 0,
-      );
-      return [
-        ...new Set([
-          ...own.map(labelled).filter(Boolean),
-          ...inProse.map(([reason]) => reason),
-        ]),
-      ];
-    },
-
-    remove: (text: string, reason: string): string =>
-      passages(text)
-        .flatMap(({own, lines}) => {
-          const kept = lines.filter(line => labelled(line) !== reason);
-          return own && kept.length > 0
-            ? kept.join('\n').replace(phrasePattern(reason), '')
-            : kept;
-        })
-        .join('\n'),
-  };
 }

@@ -21,6 +21,10 @@ export const freshDraft = (sections: Sections): Draft => ({
 const findLines = (text: string, lines: string) =>
   lines ? `\n${text}\n`.indexOf(`\n${lines}\n`) : -1;
 
+/** Returns whether `lines` occur in `text` and end a paragraph there. */
+const endsParagraph = (text: string, lines: string) =>
+  lines !== '' && `\n${text}\n\n`.includes(`\n${lines}\n\n`);
+
 /** Puts a section before the first later one that can still be found. */
 export function insertSection(
   {text, written}: Draft,
@@ -45,7 +49,7 @@ function rewriteSection(draft: Draft, name: SectionName, section: string) {
   const {text, written} = draft;
   const at = findLines(text, written[name]);
   if (at < 0) {
-    if (findLines(text, section) >= 0) {
+    if (endsParagraph(text, section)) {
       return text;
     }
     return written[name] ? null : insertSection(draft, name, section);
@@ -67,6 +71,21 @@ export function followChoices(draft: Draft, sections: Sections): Draft {
       ? current
       : {text, written: {...current.written, [name]: sections[name]}};
   }, draft);
+}
+
+/** Sets the text. An edited section that now equals its entry in `sections` counts as unedited. */
+export function setDraftText(
+  draft: Draft,
+  text: string,
+  sections: Sections,
+): Draft {
+  const written = {...draft.written};
+  for (const name of outOfStep(draft, sections)) {
+    if (endsParagraph(text, sections[name])) {
+      written[name] = sections[name];
+    }
+  }
+  return {text, written};
 }
 
 /** The sections that do not show the latest choices. */

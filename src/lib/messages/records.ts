@@ -11,10 +11,12 @@ export function repeatProblem(
   text: string,
   ownId?: string,
 ) {
-  const same = notes.find(
-    note => note.id !== ownId && comparable(note.text) === comparable(text),
+  const matches = notes.filter(
+    note => comparable(note.text) === comparable(text),
   );
-  return same && `“${same.text}” is already in your notes`;
+  // An import can contain duplicates. They stay editable while their text is unchanged.
+  const duplicate = findById(matches, ownId) ? undefined : matches[0];
+  return duplicate && `“${duplicate.text}” is already in your notes`;
 }
 
 export function saveNote(
@@ -31,6 +33,11 @@ export function saveNote(
 
 export const deleteNote = (world: World, id: string): Change => ({
   avoidNotes: {remove: [requireById(world.avoidNotes, id, 'note')]},
+});
+
+/** Undoes `deleteNote`. It skips the duplicate check, so the note cannot be lost. */
+export const restoreNote = (_: World, note: AvoidNote): Change => ({
+  avoidNotes: {put: [note]},
 });
 
 export function saveShop(

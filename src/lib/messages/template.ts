@@ -52,6 +52,9 @@ export const noteLines = ({text, reason}: AvoidNote, withReasons: boolean) => [
   ...(withReasons && reason ? [`  Reason: ${oneLine(reason)}`] : []),
 ];
 
+/** Matches the prefix of the reason line that `noteLines` writes. */
+export const REASON_LABEL = /^\s+Reason:\s*/;
+
 function servicesSection({services}: Request) {
   const named = services.map(({title, content}) =>
     oneLine(content ? `${title} (${content})` : title),

@@ -1,3 +1,5 @@
+import {useRef} from 'react';
+import type {ScrollView} from 'react-native';
 import {RowGroup} from '../../components/Card';
 import {Intro} from '../../components/Intro';
 import {useOverlays} from '../../components/overlays/useOverlays';
@@ -25,6 +27,7 @@ export function ComposerScreen({route}: ScreenProps<'Composer'>) {
     shop?.id ?? null,
   );
   const {confirm, confirmDiscard} = useOverlays();
+  const scrollRef = useRef<ScrollView>(null);
   useLeaveGuard(unsaved);
 
   async function rebuild() {
@@ -42,6 +45,8 @@ export function ComposerScreen({route}: ScreenProps<'Composer'>) {
   async function resume(draft: MessageDraft) {
     if (!unsaved || (await confirmDiscard())) {
       composer.resume(draft);
+      // The draft list is below the message, and the check's warnings are above it.
+      scrollRef.current?.scrollTo({y: 0});
     }
   }
 
@@ -49,7 +54,7 @@ export function ComposerScreen({route}: ScreenProps<'Composer'>) {
     <StackScreen
       title={shop ? `Message to ${shop.name}` : 'New message'}
       footer={<ComposerFooter composer={composer} />}>
-      <Scroll>
+      <Scroll ref={scrollRef}>
         {composer.resumed ? (
           <Intro text="A saved draft, checked against your notes as they are today." />
         ) : (
@@ -61,7 +66,12 @@ export function ComposerScreen({route}: ScreenProps<'Composer'>) {
           />
         )}
         <MessageCheck composer={composer} onRebuild={rebuild} />
-        <MessageBox text={text} onChange={setText} onRebuild={rebuild} />
+        <MessageBox
+          text={text}
+          isTooLong={composer.isTooLong}
+          onChange={setText}
+          onRebuild={rebuild}
+        />
         {drafts.length > 0 && (
           <>
             <SectionTitle title="Saved drafts" />

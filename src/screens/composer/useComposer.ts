@@ -1,16 +1,29 @@
 import {useCallback, useMemo, useState} from 'react';
 import {useAppStore, useData} from '../../hooks/useStore';
 import {findById} from '../../lib/data';
-import {addNote, missingNotes, watchReasons} from '../../lib/messages/check';
+import {
+  addNote,
+  findListedNotes,
+  missingNotes,
+  removeNote,
+} from '../../lib/messages/check';
 import {
   firstChoices,
   itemsAt,
   toRequest,
   type Choices,
 } from '../../lib/messages/choices';
-import {followChoices, freshDraft, outOfStep} from '../../lib/messages/draft';
+import {
+  followChoices,
+  freshDraft,
+  outOfStep,
+  setDraftText,
+} from '../../lib/messages/draft';
+import {watchReasons} from '../../lib/messages/reasons';
 import {joinSections, writeSections} from '../../lib/messages/template';
+import {codePointCount} from '../../lib/text';
 import type {AvoidNote} from '../../models/avoidNote';
+import {LIMITS} from '../../models/fields';
 import type {MessageDraft} from '../../models/messageDraft';
 import type {Routes} from '../../navigation/routes';
 import type {State} from '../../store/core';
@@ -40,6 +53,9 @@ export function useComposer(params: Routes['Composer']) {
     subjectOf(state.getState(), params),
   );
   const notes = useData(data => data.avoidNotes);
+  const areNotesUnreadable = useData(data =>
+    data.unreadable.includes('avoidNotes'),
+  );
   const [choices, setChoices] = useState(() => firstChoices(items[0], today));
 
   const {request, sections, reasons} = useMemo(() => {
@@ -48,7 +64,8 @@ export function useComposer(params: Routes['Composer']) {
     return {
       request: chosen,
       sections: written,
-      reasons: watchReasons(notes, joinSections(written)),
+      // An item's title or content can contain a reason, so that section is checked too.
+      reasons: watchReasons(notes, joinSections({...written, services: ''})),
     };
   }, [choices, items, notes, shop, today]);
 
@@ -67,7 +84,13 @@ export function useComposer(params: Routes['Composer']) {
   }
 
   const {text} = draft;
-  const setText = (next: string) => setDraft({...draft, text: next});
+  const hasTypedText =
+    text !== joinSections(sections) || choices.otherService !== '';
+  const deselectedNotes = notes.filter(note =>
+    choices.leftOut.includes(note.id),
+  );
+  const setText = (next: string) =>
+    setDraft(setDraftText(draft, next, sections));
   const choose = useCallback(
     (patch: Partial<Choices>) => setChoices(before => ({...before, ...patch})),
     [],
@@ -84,9 +107,12 @@ export function useComposer(params: Routes['Composer']) {
     saved,
     markSaved,
     resumed,
-    unsaved: text !== (saved?.body ?? joinSections(sections)),
+    unsaved: saved ? text !== saved.body : hasTypedText,
+    isTooLong: codePointCount(text) > LIMITS.draft,
+    areNotesUnreadable,
     chosenCount: request.notes.length,
     missing: missingNotes(text, request.notes),
+    unexpectedNotes: findListedNotes(text, deselectedNotes),
     exposedReasons: choices.withReasons ? [] : reasons.find(text),
     editedSections: resumed ? [] : outOfStep(draft, sections),
     addNotes: (missing: readonly AvoidNote[]) =>
@@ -102,6 +128,7 @@ export function useComposer(params: Routes['Composer']) {
           text,
         ),
       ),
+    removeNote: (note: AvoidNote) => setText(removeNote(text, note)),
     removeReason: (reason: string) => setText(reasons.remove(text, reason)),
     rebuild() {
       setDraft(freshDraft(sections));

@@ -18,7 +18,7 @@ const TYPES = {ingredient: 'Ingredient', care: 'Care'};
 
 function NoteDialog({note, onClose}: {note?: AvoidNote; onClose(): void}) {
   const notes = useData(state => state.avoidNotes);
-  const {saveNote, deleteNote} = useActions();
+  const {saveNote, deleteNote, restoreNote} = useActions();
   const form = useForm({
     resolver: zodResolver(avoidNoteFormSchema),
     defaultValues: {
@@ -39,12 +39,12 @@ function NoteDialog({note, onClose}: {note?: AvoidNote; onClose(): void}) {
     }
   }
 
-  async function remove(doomed: AvoidNote) {
-    if ((await deleteNote(doomed.id)).ok) {
+  async function removeNote(savedNote: AvoidNote) {
+    if ((await deleteNote(savedNote.id)).ok) {
       onClose();
       showToast({
-        text: `${doomed.text} deleted`,
-        action: {label: 'Undo', onPress: () => saveNote(doomed, doomed.id)},
+        text: `${savedNote.text} deleted`,
+        action: {label: 'Undo', onPress: () => restoreNote(savedNote)},
       });
     }
   }
@@ -78,7 +78,7 @@ function NoteDialog({note, onClose}: {note?: AvoidNote; onClose(): void}) {
         <TextButton
           label="Delete this note"
           tone="danger"
-          onPress={() => remove(note)}
+          onPress={() => removeNote(note)}
         />
       )}
     </FormDialog>

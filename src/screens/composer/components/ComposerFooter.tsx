@@ -7,28 +7,44 @@ import {useOneAtATime} from '../../../components/useOneAtATime';
 import {Copy, Share2} from '../../../constants/icons';
 import {useHandOffs} from '../../../hooks/useHandOffs';
 import {useActions} from '../../../hooks/useStore';
-import {codePointCount} from '../../../lib/text';
 import {listOf} from '../../../lib/words';
+import type {AvoidNote} from '../../../models/avoidNote';
 import {LIMITS, formatNumber} from '../../../models/fields';
 import type {Composer} from '../useComposer';
 
+const formatNotes = (notes: readonly AvoidNote[]) =>
+  listOf(notes.map(note => note.text));
+
+/** Summarises MessageCheck, which may be scrolled out of view. Empty when the check passes. */
+function formatWarning({
+  areNotesUnreadable,
+  missing,
+  unexpectedNotes,
+  exposedReasons,
+  editedSections,
+}: Composer) {
+  return [
+    areNotesUnreadable && 'Your avoid notes could not be loaded.',
+    missing.length > 0 && `It leaves out ${formatNotes(missing)}.`,
+    unexpectedNotes.length > 0 &&
+      `It still lists ${formatNotes(unexpectedNotes)}.`,
+    exposedReasons.length > 0 && 'It holds a private reason.',
+    editedSections.length > 0 &&
+      'A part that you edited may not match your choices.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
 export function ComposerFooter({composer}: {composer: Composer}) {
-  const {text, shop, saved, missing, exposedReasons} = composer;
+  const {text, shop, saved, isTooLong} = composer;
   const {saveDraft} = useActions();
   const {confirm} = useOverlays();
   const handOffs = useHandOffs();
   const alone = useOneAtATime();
   const narrow = useNarrow();
   const empty = !text.trim();
-  const tooLong = codePointCount(text) > LIMITS.draft;
-  // The check may be scrolled out of view, so Copy and Share repeat it.
-  const concern = [
-    missing.length > 0 &&
-      `It leaves out ${listOf(missing.map(note => note.text))}.`,
-    exposedReasons.length > 0 && 'It holds a private reason.',
-  ]
-    .filter(Boolean)
-    .join(' ');
+  const warning = formatWarning(composer);
 
   async function save() {
     const outcome = await saveDraft(shop?.id ?? null, text, saved?.id);
@@ -40,10 +56,10 @@ export function ComposerFooter({composer}: {composer: Composer}) {
 
   async function share() {
     if (
-      !concern ||
+      !warning ||
       (await confirm({
         title: 'Share it as it is?',
-        message: concern,
+        message: warning,
         accept: 'Share',
       }))
     ) {
@@ -54,13 +70,13 @@ export function ComposerFooter({composer}: {composer: Composer}) {
   const copy = () =>
     handOffs.copy(text, {
       text: 'Copied',
-      detail: concern || 'Paste it wherever you message the shop.',
-      problem: !!concern,
+      detail: warning || 'Paste it wherever you message the shop.',
+      problem: !!warning,
     });
 
   return (
     <>
-      {tooLong && (
+      {isTooLong && (
         <Text variant="caption" tone="muted" className="w-full px-1">
           {`A saved draft holds up to ${formatNumber(
             LIMITS.draft,
@@ -70,7 +86,7 @@ export function ComposerFooter({composer}: {composer: Composer}) {
       <Button
         look="tonal"
         label="Save draft"
-        disabled={empty || tooLong}
+        disabled={empty || isTooLong}
         onPress={() => alone(save)}
       />
       <Button

@@ -8,14 +8,14 @@ import {useTokens} from '../../../themes/ThemeProvider';
 
 interface Props {
   text: string;
+  isTooLong: boolean;
   onChange(text: string): void;
   onRebuild(): void;
 }
 
-export function MessageBox({text, onChange, onRebuild}: Props) {
+export function MessageBox({text, isTooLong, onChange, onRebuild}: Props) {
   const {scheme} = useTokens();
   const length = codePointCount(text);
-  const tooLong = length > LIMITS.draft;
   const limit = formatNumber(LIMITS.draft);
 
   return (
@@ -40,7 +40,7 @@ export function MessageBox({text, onChange, onRebuild}: Props) {
         <TextButton label="Rebuild from template" onPress={onRebuild} />
         <Text
           variant="caption"
-          tone={tooLong ? 'danger' : 'muted'}>{`${formatNumber(
+          tone={isTooLong ? 'danger' : 'muted'}>{`${formatNumber(
           length,
         )} / ${limit}`}</Text>
       </View>

@@ -1,7 +1,6 @@
 import {View} from 'react-native';
 import {Notice} from '../../../components/Notice';
 import {Info, ShieldCheck} from '../../../constants/icons';
-import {useData} from '../../../hooks/useStore';
 import type {SectionName} from '../../../lib/messages/template';
 import {countOf, listOf} from '../../../lib/words';
 import type {Composer} from '../useComposer';
@@ -32,8 +31,7 @@ function allInWords(chosen: number, leftOut: number) {
 
 function NoteCheck({composer}: {composer: Composer}) {
   const {notes, missing, chosenCount, addNotes} = composer;
-  const unreadable = useData(state => state.unreadable.includes('avoidNotes'));
-  if (unreadable) {
+  if (composer.areNotesUnreadable) {
     return (
       <Notice text="Your avoid notes could not be loaded, so this message has not been checked against them." />
     );
@@ -49,11 +47,13 @@ function NoteCheck({composer}: {composer: Composer}) {
   }
   if (missing.length === 0) {
     return (
-      <Notice
-        tone={chosenCount > 0 ? 'good' : 'warning'}
-        icon={ShieldCheck}
-        text={allInWords(chosenCount, notes.length - chosenCount)}
-      />
+      composer.unexpectedNotes.length === 0 && (
+        <Notice
+          tone={chosenCount > 0 ? 'good' : 'warning'}
+          icon={ShieldCheck}
+          text={allInWords(chosenCount, notes.length - chosenCount)}
+        />
+      )
     );
   }
   const groups =
@@ -89,6 +89,19 @@ export function MessageCheck({
   return (
     <View className="gap-1.5">
       <NoteCheck composer={composer} />
+      {composer.unexpectedNotes.map(note => (
+        <Notice
+          key={note.id}
+          text={`Left out, but still in this message: ${note.text}`}
+          actions={[
+            {
+              label: 'Remove',
+              about: note.text,
+              onPress: () => composer.removeNote(note),
+            },
+          ]}
+        />
+      ))}
       {composer.exposedReasons.map(reason => (
         <Notice
           key={reason}
@@ -104,7 +117,7 @@ export function MessageCheck({
       ))}
       {!!edited && (
         <Notice
-          text={`You edited ${edited}, so your latest choice is not in the message.`}
+          text={`You edited ${edited}, so it was not rewritten for your latest choice.`}
           actions={[
             {
               label: 'Rebuild from template',
