@@ -5,7 +5,7 @@ import {Icon, type Glyph} from './Icon';
 import {Spinner} from './Spinner';
 import {Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
-import {useLargeText} from './useRoom';
+import {useLargeText, useNarrow} from './useRoom';
 
 export interface RowProps extends Omit<TouchableProps, 'children'> {
   title: string;
@@ -41,6 +41,8 @@ export function Row({
 }: RowProps) {
   // With large text there is no room beside the words, so the ends go below.
   const stacked = useLargeText();
+  const isNarrow = useNarrow();
+  const isValueStacked = stacked || (isNarrow && !!leading);
   const shownValue =
     typeof value === 'string' ? (
       <Text variant="caption" tone="muted">
@@ -60,14 +62,14 @@ export function Row({
           </Text>
         )}
         {children}
-        {stacked && shownValue}
+        {isValueStacked && shownValue}
       </View>
-      {!stacked && shownValue}
+      {!isValueStacked && shownValue}
       {busy && <Spinner />}
       {chevron && !busy && <Icon glyph={ChevronRight} tone="muted" size={18} />}
     </>
   );
-  const layout = `min-h-[54px] flex-row items-center gap-3 px-3.5 py-3 ${
+  const layout = `min-h-[54px] flex-row items-center gap-3 rounded-control px-3.5 py-3 ${
     stacked ? '' : 'flex-1'
   }`;
 

@@ -30,8 +30,6 @@ const keysOf = (listing: Listing) =>
     collection => listing[collection]?.map(n => keyOf(collection, n)) ?? [],
   );
 
-export type Repository = ReturnType<typeof createRepository>;
-
 /** The only reader and writer of storage. Its calls must not overlap. */
 export function createRepository(storage: Storage) {
   let listing: Listing = {};

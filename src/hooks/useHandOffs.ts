@@ -4,7 +4,7 @@ import {
   type Message,
 } from '../components/overlays/toast';
 import {useOverlays} from '../components/overlays/useOverlays';
-import {telLink, webLink} from '../lib/messages/links';
+import {createTelLink, webLink} from '../lib/messages/links';
 import {useAppStore} from './useStore';
 
 /** Passes things to other apps. Where none answers, it offers to copy instead. */
@@ -36,7 +36,7 @@ export function useHandOffs() {
     copy,
     call: (phone: string) =>
       orCopy(
-        handOffs.openLink(telLink(phone)),
+        handOffs.openLink(createTelLink(phone)),
         phone,
         'The dialler could not be opened',
       ),

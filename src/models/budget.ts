@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import {LIMITS, day, wholeNumber} from './fields';
-import {typedNumber} from './typed';
+import {yenInput} from './typed';
 
 export const budgetSchema = z
   .object({
@@ -16,7 +16,7 @@ export const budgetSchema = z
   });
 
 export const budgetFormSchema = z.object({
-  amountYen: typedNumber(budgetSchema.shape.amountYen),
+  amountYen: yenInput.pipe(budgetSchema.shape.amountYen),
   mode: budgetSchema.shape.mode.unwrap(),
   period: z.object({start: day, end: day}),
 });

@@ -8,7 +8,7 @@ import {
   timestamp,
   wholeNumber,
 } from './fields';
-import {optionalNumber, typedNumber} from './typed';
+import {dayCountInput, optionalYenInput} from './typed';
 
 export const AREA_KEYS = [
   'hair',
@@ -57,10 +57,10 @@ export const careItemSchema = z
     error: 'An item that repeats every N days needs its interval',
   });
 
-export const typedInterval = typedNumber(intervalDays);
+export const typedInterval = dayCountInput.pipe(intervalDays);
 
 const typedDetails = details.extend({
-  priceYen: optionalNumber(details.shape.priceYen),
+  priceYen: optionalYenInput.pipe(details.shape.priceYen),
   lastDone: day.nullable(),
 });
 

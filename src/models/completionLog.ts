@@ -10,6 +10,8 @@ export const completionLogSchema = z.object({
   previousNextDate: day.nullable().optional(),
   /** Set when this Done also ticked the item's prep check. */
   tickedPrep: z.boolean().optional(),
+  /** Set when this Done also reset the item's `dateLocked`. */
+  clearedLock: z.boolean().optional(),
 });
 
 export type CompletionLog = z.infer<typeof completionLogSchema>;

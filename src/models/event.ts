@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import {LIMITS, day, id, requiredText, timestamp, wholeNumber} from './fields';
-import {typedNumber} from './typed';
+import {dayCountInput} from './typed';
 
 export const eventSchema = z.object({
   id,
@@ -12,7 +12,7 @@ export const eventSchema = z.object({
 
 export const eventFormSchema = eventSchema
   .pick({name: true, eventDate: true})
-  .extend({prepLeadDays: typedNumber(eventSchema.shape.prepLeadDays)});
+  .extend({prepLeadDays: dayCountInput.pipe(eventSchema.shape.prepLeadDays)});
 
 export type Event = z.infer<typeof eventSchema>;
 export type EventDetails = z.output<typeof eventFormSchema>;

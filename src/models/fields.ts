@@ -23,6 +23,7 @@ export const formatNumber = (value: number) => thousands.format(value);
 export const id = z.guid('Not a valid id');
 export const timestamp = z.iso.datetime({
   offset: true,
+  local: true,
   error: 'Not a valid date and time',
 });
 export const day = z.iso

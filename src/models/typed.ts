@@ -4,22 +4,26 @@ import * as z from 'zod';
 // to the record's own field, so that each limit is declared once.
 
 const GROUPED_DIGITS = /^(\d+|\d{1,3}([, ]\d{3})+)$/;
-const UNITS = /^(¥|JPY)\s*|\s*(円|¥|yen|JPY|days?|日)$/gi;
+const YEN_UNITS = /^(¥|JPY)\s*|\s*(円|¥|yen|JPY)$/gi;
+const DAY_UNITS = /\s*(days?|日)$/i;
 
-/** `5,500`, `¥5500`, `5500円` and `５５００` are all 5500. Anything else is NaN. */
-export function readNumber(typed: string): number {
-  const digits = typed.normalize('NFKC').trim().replace(UNITS, '');
+/** Parses an integer with optional separators, full-width digits and `units`. Returns NaN otherwise. */
+function parseInteger(text: string, units: RegExp): number {
+  const digits = text.normalize('NFKC').trim().replace(units, '');
   return GROUPED_DIGITS.test(digits) ? Number(digits.replace(/\D/g, '')) : NaN;
 }
 
-export const typedNumber = (field: z.ZodNumber) =>
-  z.string().transform(readNumber).pipe(field);
+export const dayCountInput = z
+  .string()
+  .transform(text => parseInteger(text, DAY_UNITS));
 
-export const optionalNumber = (field: z.ZodNullable<z.ZodNumber>) =>
-  z
-    .string()
-    .transform(typed => (typed.trim() ? readNumber(typed) : null))
-    .pipe(field);
+export const yenInput = z
+  .string()
+  .transform(text => parseInteger(text, YEN_UNITS));
+
+export const optionalYenInput = z
+  .string()
+  .transform(text => (text.trim() ? parseInteger(text, YEN_UNITS) : null));
 
 /** An empty field is null. */
 export const optionalText = (

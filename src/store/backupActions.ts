@@ -43,6 +43,10 @@ export function createBackupActions(
       budgets,
     } = backup;
     const permitted = await notifier.hasPermission().catch(() => false);
+    // The import keeps this phone's `plusUnlocked`, so retry a failed read of it first.
+    if (core.state.getState().unreadable.includes('settings')) {
+      await core.load();
+    }
     return core.replaceAll(({settings: own}) => {
       const settings = {
         ...own,
@@ -70,7 +74,7 @@ export function createBackupActions(
       core.reported(
         attempt(
           exportAll(),
-          'The backup could not be saved. Try another folder.',
+          'The backup could not be saved. Try a new name or another folder.',
         ),
       ),
     /** Picks and checks a file, and changes nothing. Null if the user cancelled. */

@@ -23,16 +23,19 @@ export function keepRemindersScheduled(
   core: Core,
   {notifier, clock}: Pick<Services, 'notifier' | 'clock'>,
 ) {
-  async function pass() {
+  let mayIncludeNames = false;
+
+  async function rescheduleReminders() {
     const plan = await core.read(
       world => world.settings.notificationsOn && planReminders(world),
     );
-    // With records unreadable, what is pending is better than an empty plan.
-    if (!plan.ok) {
-      return;
+    // While records are unreadable, pending reminders are kept unless they expose names.
+    const exposesNames =
+      mayIncludeNames && !core.state.getState().settings.namesInReminders;
+    if (plan.ok || exposesNames) {
+      await notifier.cancelAll();
     }
-    await notifier.cancelAll();
-    if (!plan.result) {
+    if (!plan.ok || !plan.result) {
       return;
     }
     if (!(await notifier.hasPermission())) {
@@ -56,15 +59,18 @@ export function keepRemindersScheduled(
       passes = passes.then(() => {
         timer = undefined;
         // The next change or return to the foreground tries again.
-        return pass().catch(() => {});
+        return rescheduleReminders().catch(() => {});
       });
     }, SETTLE_MS);
   }
 
   const stops = [
-    core.state.subscribe(
-      (now, before) => shallow(inputsOf(now), inputsOf(before)) || request(),
-    ),
+    core.state.subscribe((state, previousState) => {
+      mayIncludeNames ||= previousState.settings.namesInReminders;
+      if (!shallow(inputsOf(state), inputsOf(previousState))) {
+        request();
+      }
+    }),
     clock.subscribe(request),
     () => clearTimeout(timer),
   ];

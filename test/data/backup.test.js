@@ -188,3 +188,15 @@ test('any cut or altered file imports as valid data, or is refused and changes n
     ),
     {numRuns: 300},
   ));
+
+test('an import keeps Plus after a transient failure to read the settings', async () => {
+  const store = await openStore({settings: {plusUnlocked: true}});
+  store.storage.failReadsOf = 'settings';
+  await store.load();
+  store.storage.failReadsOf = null;
+
+  store.offerFile(exportV1);
+  await store.importBackup((await store.openBackup()).result);
+
+  expect(store.data().settings.plusUnlocked).toBe(true);
+});

@@ -3,6 +3,7 @@ import {anEvent, anItem, every, logsFor} from '../../dev/sample/builders';
 import {badgeOf, expectedDays, rhythmOf} from '../../src/lib/care/cycle';
 import {indexHistory} from '../../src/lib/care/history';
 import {groupToday} from '../../src/lib/care/standing';
+import {addDays} from '../../src/lib/dates';
 import {TODAY, anyDay, anyItem, anyPastDays} from '../support/arbitraries';
 import {openStore} from '../support/store';
 
@@ -40,6 +41,18 @@ test('the rhythm needs three logs, and one long break does not sway it', () => {
   ]);
   expect(rhythmOf(logs.slice(2))).toBeNull();
   expect(rhythmOf(logs)).toBe(12);
+});
+
+test('the rhythm uses only the last ten gaps', () => {
+  const dailyDays = Array.from({length: 30}, (_, index) =>
+    addDays('2026-01-01', index),
+  );
+  const weeklyDays = Array.from({length: 11}, (_, index) =>
+    addDays('2026-03-01', 7 * index),
+  );
+  expect(rhythmOf(logsFor(anItem('Mask'), [...dailyDays, ...weeklyDays]))).toBe(
+    7,
+  );
 });
 
 test('each item stands in one of Today’s groups at most', () => {
@@ -88,6 +101,50 @@ test('a back-dated log leaves a locked future date, but today’s Done moves it'
   expect(store.item(item).nextDate).toBe('2027-01-30');
   await store.markDone(item.id);
   expect(store.item(item).nextDate).toBe('2027-01-14');
+});
+
+describe('the lock of a booked repeating item', () => {
+  const item = anItem('Haircut', {
+    ...every(42),
+    dateLocked: true,
+    nextDate: TODAY,
+  });
+
+  test.each(['markDone', 'skipItem'])('is cleared by %s', async action => {
+    const store = await openStore({careItems: [item]});
+    await store[action](item.id);
+    expect(store.item(item)).toMatchObject({
+      nextDate: '2027-02-18',
+      dateLocked: false,
+    });
+  });
+
+  test('is restored by Undo after an export and import', async () => {
+    const store = await openStore({careItems: [item]});
+    const {result} = await store.markDone(item.id);
+    await store.exportBackup();
+    store.offerFile(store.exportedText());
+    await store.importBackup((await store.openBackup()).result);
+
+    await store.removeLog(result.log);
+
+    expect(store.item(item)).toMatchObject({nextDate: TODAY, dateLocked: true});
+  });
+});
+
+test('Skip on a future item counts from its due day', async () => {
+  const item = anItem('Mask', {repeat: 'weekly', nextDate: '2027-01-10'});
+  const store = await openStore({careItems: [item]});
+  await store.skipItem(item.id);
+  expect(store.item(item).nextDate).toBe('2027-01-17');
+});
+
+test('Done does not set prepDone for a finished event', async () => {
+  const pastEvent = anEvent('Gala', '2027-01-06');
+  const item = anItem('Brows', {eventId: pastEvent.id});
+  const store = await openStore({careItems: [item], events: [pastEvent]});
+  await store.markDone(item.id);
+  expect(store.item(item).prepDone).toBe(false);
 });
 
 test('a future day is refused, and a day is logged once', async () => {

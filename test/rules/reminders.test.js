@@ -1,4 +1,4 @@
-import {anEvent, anItem} from '../../dev/sample/builders';
+import {anEvent, anItem, logsFor} from '../../dev/sample/builders';
 import {addDays} from '../../src/lib/dates';
 import {TODAY} from '../support/arbitraries';
 import {openStore} from '../support/store';
@@ -120,4 +120,38 @@ test('permission withdrawn in system settings turns the toggle off', async () =>
   store.phone.setState({allowsNotifications: false, shiftDays: 1});
   expect(await store.pending()).toEqual([]);
   expect(store.data().settings.notificationsOn).toBe(false);
+});
+
+test('moving an event reschedules its prep reminder', async () => {
+  const event = anEvent('Concert', '2027-01-20');
+  const store = await running({events: [event]});
+  await store.pending();
+  await store.editEvent(event.id, {...event, eventDate: '2027-01-23'});
+  expect(await store.pending()).toEqual([
+    '01-16T09:00 Time to get ready for an event',
+  ]);
+});
+
+describe('while the history is unreadable', () => {
+  let store;
+  beforeEach(async () => {
+    const item = anItem('Wax', {nextDate: '2027-01-10'});
+    store = await running({
+      careItems: [item],
+      completionLogs: logsFor(item, ['2026-12-01']),
+      settings: {namesInReminders: true},
+    });
+    await store.pending();
+    store.storage.failReadsOf = 'completionLogs';
+    await store.load();
+  });
+
+  test('pending reminders are kept', async () => {
+    expect(await store.pending()).toEqual(['01-10T09:00 Today: Wax']);
+  });
+
+  test('switching names off cancels reminders that contain names', async () => {
+    await store.changeSettings({namesInReminders: false});
+    expect(await store.pending()).toEqual([]);
+  });
 });

@@ -78,3 +78,14 @@ test('a month budget follows the calendar, and a custom period stays put', async
   expect(shows('Wed 20 Jan to Sun 28 Feb')).toBe(true);
   expect(control('Planned, ¥12,000')).toBeOnTheScreen();
 });
+
+test('Left after those subtracts later repeats from the remaining amount', async () => {
+  const massage = anItem('Massage', {
+    repeat: 'weekly',
+    priceYen: 6000,
+    nextDate: '2027-01-08',
+  });
+  await openBudget({careItems: [massage], budgets});
+  expect(control('Later repeats this period, ¥18,000')).toBeOnTheScreen();
+  expect(control('Left after those, −¥4,000', 'group')).toBeOnTheScreen();
+});

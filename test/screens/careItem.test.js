@@ -190,3 +190,13 @@ test('ten years of history draws only its first rows', async () => {
   expect(rows[0]).toHaveAccessibleName('Delete, Wed 6 Jan 2027');
   expect(rows.length).toBeLessThan(30);
 });
+
+test('Free sets the price to 0 and clears Price undecided', async () => {
+  const app = await openItem(anItem('Mask', {priceUndecided: true}));
+  await tap('Edit');
+  await tap('Free');
+  await tap('Save');
+  expect((await app.stored()).careItems).toMatchObject([
+    {priceYen: 0, priceUndecided: false},
+  ]);
+});

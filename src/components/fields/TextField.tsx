@@ -15,7 +15,8 @@ import {useTokens} from '../../themes/ThemeProvider';
 import {Text} from '../Text';
 import {FieldBox} from './FieldBox';
 
-interface Props<T extends FieldValues, Output> extends TextInputProps {
+export interface TextFieldProps<T extends FieldValues, Output>
+  extends TextInputProps {
   control: Control<T, unknown, Output>;
   name: FieldPathByValue<T, string>;
   label: string;
@@ -32,7 +33,7 @@ export function TextField<T extends FieldValues, Output>({
   hint,
   trailing,
   ...input
-}: Props<T, Output>) {
+}: TextFieldProps<T, Output>) {
   const {field, fieldState} = useController({control, name});
   const {colors, scheme} = useTokens();
   const {fontScale} = useWindowDimensions();
@@ -62,6 +63,8 @@ export function TextField<T extends FieldValues, Output>({
           placeholderTextColor={colors.muted}
           keyboardAppearance={scheme}
           autoComplete="off"
+          // On iOS the parent scrolls a multiline input into view only if the input cannot scroll.
+          scrollEnabled={!input.multiline}
           textAlignVertical="top"
           className={`px-3.5 pb-2.5 font-regular text-[16px] text-ink ${
             input.multiline ? 'min-h-24' : 'min-h-[54px]'

@@ -28,8 +28,13 @@ export function priceWords(item: ItemDetails, undecided = 'Undecided'): string {
   return price === 0 ? 'Free' : yen(price);
 }
 
-/** Plain words for the due day, which can differ from what the badge says. */
-export function dueWords({item, due}: Standing, today: Day): string | null {
+const isBooked = (item: CareItem) => item.dateLocked && item.nextDate !== null;
+
+/** Formats the due day, which can differ from what the badge implies. */
+export function dueWords(
+  {item, due, badge}: Standing,
+  today: Day,
+): string | null {
   if (!due) {
     return null;
   }
@@ -37,14 +42,18 @@ export function dueWords({item, due}: Standing, today: Day): string | null {
     return `${countOf(daysBetween(due, today), 'day')} late`;
   }
   const day = nearDay(due, today);
-  return item.dateLocked && item.nextDate ? `Booked ${day}` : capitalise(day);
+  if (isBooked(item)) {
+    return `Booked ${day}`;
+  }
+  // Beside an Overdue badge, a future date needs a label.
+  return badge === 'overdue' && due > today ? `Next: ${day}` : capitalise(day);
 }
 
 export function dueHeadline({item, due}: Standing, today: Day): string {
   if (!due) {
     return item.archived ? 'Archived' : 'No date';
   }
-  const ahead = item.dateLocked && item.nextDate ? 'Booked' : 'Due';
+  const ahead = isBooked(item) ? 'Booked' : 'Due';
   return `${due < today ? 'Was due' : ahead} ${nearDay(due, today)}`;
 }
 

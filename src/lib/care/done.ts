@@ -62,6 +62,11 @@ export function markDone(
     archived: !keepsBooking && before.repeat === 'once',
   });
   log.previousNextDate = before.nextDate;
+  // `dateLocked` marks a booking, and a computed `nextDate` has not been booked.
+  if (item.dateLocked && item.nextDate && !keepsBooking) {
+    item.dateLocked = false;
+    log.clearedLock = true;
+  }
   if (completesPrep(world, item)) {
     item.prepDone = true;
     log.tickedPrep = true;
@@ -83,6 +88,7 @@ export function afterUndo(item: CareItem, log: CompletionLog): CareItem {
     archived,
     nextDate: archived ? null : previousNextDate,
     prepDone: item.prepDone && !log.tickedPrep,
+    dateLocked: item.dateLocked || !!log.clearedLock,
   };
 }
 

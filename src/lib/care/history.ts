@@ -54,6 +54,16 @@ export const logsBetween = (logs: Logs, start: Day, end: Day): Logs =>
     firstWhere(logs, day => day > end),
   );
 
+/** Returns the item's latest `doneOn` that is on or before `end`. */
+export function findLastDoneUntil(
+  history: History,
+  itemId: string,
+  end: Day,
+): Day | null {
+  const logs = logsOf(history, itemId);
+  return logs[firstWhere(logs, day => day > end) - 1]?.doneOn ?? null;
+}
+
 export const wasDoneOn = (logs: Logs, day: Day) =>
   logsBetween(logs, day, day).length > 0;
 

@@ -114,7 +114,7 @@ export function skipItem(world: World, id: string) {
   if (!nextDate) {
     throw new Refusal('Care that happens once has no next time to skip to.');
   }
-  return moveItem(world, id, nextDate);
+  return patchItem(world, id, {nextDate, archived: false, dateLocked: false});
 }
 
 export const adoptRhythm = (world: World, id: string, intervalDays: number) =>

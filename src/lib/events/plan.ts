@@ -1,5 +1,6 @@
 import type {CareItem, ItemDetails} from '../../models/careItem';
 import type {Event} from '../../models/event';
+import type {Day} from '../../models/fields';
 import {newItem, priceOf} from '../care/items';
 import {requireById, type World} from '../data';
 import {addDays, daysBetween} from '../dates';
@@ -9,7 +10,9 @@ import {prepDateOf, withPrepDate, type Timing} from './status';
 /** One step in preparing an event. `id` is the item that it is about. */
 export type PlanEdit = {id: string} & (
   | {kind: 'link' | 'unlink' | 'toPrepDate'}
-  | {kind: 'lock' | 'tick'; on: boolean}
+  | {kind: 'tick'; on: boolean}
+  // `nextDate` is the date to lock. An unsaved event has not stored it yet.
+  | {kind: 'lock'; on: boolean; nextDate?: Day | null}
   | {kind: 'create'; details: Partial<ItemDetails>}
   | {kind: 'reuse'; sourceId: string}
 );
@@ -32,7 +35,9 @@ function edited(item: CareItem, event: Planned, edit: PlanEdit): CareItem {
     case 'unlink':
       return unlinked(item);
     case 'lock':
-      return withPrepDate({...item, dateLocked: edit.on}, event);
+      return edit.on
+        ? {...item, dateLocked: true, nextDate: edit.nextDate ?? item.nextDate}
+        : withPrepDate({...item, dateLocked: false}, event);
     case 'tick':
       return {...item, prepDone: edit.on};
     case 'toPrepDate':
@@ -94,11 +99,7 @@ export function applyPlanEdits(
 }
 
 /** Where a linked item stands once its event's date or lead days change. */
-export function followEvent(
-  item: CareItem,
-  before: Timing,
-  after: Timing,
-): CareItem {
+function followEvent(item: CareItem, before: Timing, after: Timing): CareItem {
   if (item.dateLocked || !item.nextDate) {
     return withPrepDate(item, after);
   }
@@ -111,6 +112,23 @@ export function followEvent(
 
 export const linkedTo = (items: readonly CareItem[], eventId: string) =>
   items.filter(item => item.eventId === eventId);
+
+/** Returns the items linked to `event` after it moves to `timing` and `edits` are applied. */
+export function moveLinkedItems(
+  world: Pick<World, 'careItems' | 'today' | 'now'>,
+  event: Planned,
+  timing: Timing,
+  edits: readonly PlanEdit[],
+) {
+  const careItems = linkedTo(world.careItems, event.id).map(item =>
+    followEvent(item, event, timing),
+  );
+  return applyPlanEdits(
+    {careItems, today: world.today, now: world.now},
+    {...timing, id: event.id},
+    edits,
+  );
+}
 
 export const summarisePlan = (linked: readonly CareItem[]) => ({
   total: sumOf(linked, item => priceOf(item) ?? 0),

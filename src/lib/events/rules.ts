@@ -5,8 +5,8 @@ import {Refusal, type Change} from '../change';
 import {requireById, type World} from '../data';
 import {
   applyPlanEdits,
-  followEvent,
   linkedTo,
+  moveLinkedItems,
   unlinked,
   type PlanEdit,
 } from './plan';
@@ -45,16 +45,16 @@ export function addEvent(
   };
 }
 
+/** `edits` are applied after the move, with the new prep date. */
 export function editEvent(
   world: World,
   id: string,
   details: EventDetails,
+  edits: readonly PlanEdit[] = [],
 ): Change {
   const before = requireById(world.events, id, 'event');
   requireEditable(world, before);
-  const moved = linkedTo(world.careItems, id).map(item =>
-    followEvent(item, before, details),
-  );
+  const moved = moveLinkedItems(world, before, details, edits);
   return {
     events: {put: [{...before, ...details}]},
     ...storeChanged(world, moved),

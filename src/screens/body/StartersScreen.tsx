@@ -70,7 +70,7 @@ export function StartersScreen({route, navigation}: ScreenProps<'Starters'>) {
         parts={[
           block(
             'intro',
-            <Intro text="Pick any that suit you. The intervals are examples, not advice, and you can change them at any time." />,
+            <Intro text="Pick a few to begin with: each one starts today. The intervals are examples, not advice, and you can change them at any time." />,
           ),
           ...areas.map(areaId =>
             section({

@@ -117,7 +117,12 @@ export function BudgetScreen() {
               />
             ),
           ),
-          section({key: 'dated', title: 'In this period', rows: dated, draw}),
+          section({
+            key: 'dated',
+            title: 'Still to do in this period',
+            rows: dated,
+            draw,
+          }),
           section({key: 'undated', title: 'No date', rows: undated, draw}),
         ]}
       />

@@ -6,11 +6,12 @@ import {findById} from '../../lib/data';
 import {addDays} from '../../lib/dates';
 import {
   applyPlanEdits,
-  followEvent,
   linkedTo,
+  moveLinkedItems,
   type PlanEdit,
 } from '../../lib/events/plan';
 import {isFinished, isLocked} from '../../lib/events/status';
+import type {CareItem} from '../../models/careItem';
 import {eventFormSchema, type EventDetails} from '../../models/event';
 
 const USUAL_LEAD_DAYS = 7;
@@ -33,8 +34,8 @@ export function useEventEditor(eventId?: string) {
       prepLeadDays: String(savedLeadDays),
     },
   });
-  // A saved event's plan changes at once. A new one's waits here for Save.
-  const [waiting, setWaiting] = useState<readonly PlanEdit[]>([]);
+  // Edits that Save applies. Any other edit is stored immediately.
+  const [pendingEdits, setPendingEdits] = useState<readonly PlanEdit[]>([]);
 
   const [eventDate, typedLeadDays] = useWatch({
     control: form.control,
@@ -46,12 +47,51 @@ export function useEventEditor(eventId?: string) {
     eventDate,
     prepLeadDays: leadDays.data ?? savedLeadDays,
   };
+  const world = {...context, now: ''};
   const items = linkedTo(
-    applyPlanEdits({...context, now: ''}, timing, waiting),
+    event ? context.careItems : applyPlanEdits(world, timing, pendingEdits),
     timing.id,
   );
+  const itemsAfterSave = event
+    ? moveLinkedItems(world, event, timing, pendingEdits)
+    : items;
   const finished = !!event && isFinished(event, today);
   const locked = !!event && isLocked(context, event);
+
+  async function editPlan(...edits: PlanEdit[]) {
+    if (event && edits.length > 0) {
+      return (await actions.editPlan(event.id, edits)).ok;
+    }
+    setPendingEdits(previous => [...previous, ...edits]);
+    return true;
+  }
+
+  function toggleLock({id, dateLocked, nextDate}: CareItem) {
+    // An earlier pending lock would keep pinning the date after an unlock.
+    setPendingEdits(previous =>
+      previous.filter(edit => edit.id !== id || edit.kind !== 'lock'),
+    );
+    return editPlan({kind: 'lock', id, on: !dateLocked, nextDate});
+  }
+
+  async function moveToPrepDate(id: string) {
+    const edit: PlanEdit = {kind: 'toPrepDate', id};
+    const isTimingSaved =
+      event?.eventDate === timing.eventDate &&
+      event.prepLeadDays === timing.prepLeadDays;
+    if (isTimingSaved) {
+      await editPlan(edit);
+    } else {
+      setPendingEdits(previous => [...previous, edit]);
+    }
+  }
+
+  async function unlinkItem(id: string) {
+    setPendingEdits(previous => previous.filter(edit => edit.id !== id));
+    if (event) {
+      await editPlan({kind: 'unlink', id});
+    }
+  }
 
   return {
     event,
@@ -62,28 +102,20 @@ export function useEventEditor(eventId?: string) {
     finished,
     locked,
     editable: !finished && !locked,
-    unsaved: form.formState.isDirty || waiting.length > 0,
+    unsaved: form.formState.isDirty || pendingEdits.length > 0,
     items,
-    rows: items.map(item => ({
+    rows: items.map((item, index) => ({
       id: item.id,
       item,
-      nextDate: followEvent(item, event ?? timing, timing).nextDate,
+      nextDate: itemsAfterSave[index]!.nextDate,
     })),
-    async edit(...edits: PlanEdit[]) {
-      if (event && edits.length > 0) {
-        return (await actions.editPlan(event.id, edits)).ok;
-      }
-      setWaiting(before => [...before, ...edits]);
-      return true;
-    },
-    /** Taking an item out of a new event forgets that it was ever put in. */
-    unlink: (id: string) =>
-      event
-        ? actions.editPlan(event.id, [{kind: 'unlink', id}])
-        : setWaiting(before => before.filter(edit => edit.id !== id)),
+    editPlan,
+    toggleLock,
+    moveToPrepDate,
+    unlinkItem,
     save: (details: EventDetails) =>
       eventId
-        ? actions.editEvent(eventId, details)
-        : actions.addEvent(details, waiting),
+        ? actions.editEvent(eventId, details, pendingEdits)
+        : actions.addEvent(details, pendingEdits),
   };
 }

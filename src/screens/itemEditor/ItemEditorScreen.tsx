@@ -16,7 +16,7 @@ import type {CareItem} from '../../models/careItem';
 import {StackScreen} from '../../navigation/components/StackScreen';
 import type {ScreenProps} from '../../navigation/routes';
 import {DeleteItemDialog, type Removal} from './components/DeleteItemDialog';
-import {PriceFields} from './components/PriceFields';
+import {CostFields} from './components/CostFields';
 import {WhatFields} from './components/WhatFields';
 import {WhenFields} from './components/WhenFields';
 import {useItemForm} from './useItemForm';
@@ -70,7 +70,7 @@ export function ItemEditorScreen({
         <WhenFields form={form} isNew={!itemId} archived={!!item?.archived} />
         <SectionTitle title="Cost and notes" />
         <Card>
-          <PriceFields form={form} />
+          <CostFields form={form} />
           <TextField
             control={form.control}
             name="notes"

@@ -55,7 +55,7 @@ export function FigureButton({figure, period, value, tile}: Props) {
       <View
         className={
           tile
-            ? 'flex-1'
+            ? 'grow'
             : 'flex-1 flex-row flex-wrap items-center justify-between gap-x-3'
         }>
         <Text variant="caption" tone="muted">

@@ -3,7 +3,6 @@ import {View} from 'react-native';
 import {Bar} from '../../../components/Bar';
 import {Button} from '../../../components/Button';
 import {Card, RowDivider} from '../../../components/Card';
-import {Columns} from '../../../components/Columns';
 import {Icon} from '../../../components/Icon';
 import {Ring} from '../../../components/Ring';
 import {Text} from '../../../components/Text';
@@ -106,7 +105,7 @@ export function BudgetCard({
             onSetAmount={onSetAmount}
           />
         </View>
-        <Columns>
+        <View className="flex-row flex-wrap gap-2">
           <FigureButton
             tile
             figure="planned"
@@ -119,7 +118,7 @@ export function BudgetCard({
             period={period}
             value={String(lines.undecided.length)}
           />
-        </Columns>
+        </View>
         {totalsByArea(lines.planned).map(area => (
           <View key={area.areaId} className="gap-1">
             <AmountLine label={AREAS[area.areaId].name} amount={area.amount} />

@@ -1,10 +1,9 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
-import {TextField} from '../../../components/fields/TextField';
 import {FormDialog} from '../../../components/overlays/FormDialog';
 import {useActions} from '../../../hooks/useStore';
 import {priceFormSchema, type CareItem} from '../../../models/careItem';
-import {priceFieldProps} from '../../itemEditor/components/PriceFields';
+import {PriceField} from '../../itemEditor/components/PriceField';
 
 export function PriceDialog({
   item,
@@ -26,13 +25,7 @@ export function PriceDialog({
         (await setPrice(item.id, priceYen)).ok && onClose()
       }
       onDismiss={onClose}>
-      <TextField
-        control={form.control}
-        autoFocus
-        {...priceFieldProps(() =>
-          form.setValue('priceYen', '0', {shouldValidate: true}),
-        )}
-      />
+      <PriceField control={form.control} name="priceYen" autoFocus />
     </FormDialog>
   );
 }

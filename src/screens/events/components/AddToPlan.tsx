@@ -9,14 +9,13 @@ import {findById} from '../../../lib/data';
 import {linkedTo} from '../../../lib/events/plan';
 import {pastEvents} from '../../../lib/events/status';
 import {shortDay} from '../../../lib/words';
-import type {ItemDetails} from '../../../models/careItem';
 import {useUpgrade} from '../../plus/UpgradeSheet';
 import type {EventEditor} from '../useEventEditor';
 import {PickItemsDialog, type PickItemsProps} from './PickItemsDialog';
 import {PrepItemDialog} from './PrepItemDialog';
 
 export function AddToPlan({
-  editor: {items: linked, today, edit},
+  editor: {items: linked, today, editPlan},
 }: {
   editor: EventEditor;
 }) {
@@ -32,16 +31,15 @@ export function AddToPlan({
       <PickItemsDialog {...props} onClose={close} />
     ))) ?? [];
 
-  async function create() {
-    const details = await present<Partial<ItemDetails>>(close => (
-      <PrepItemDialog onClose={close} />
+  const createItem = () =>
+    present(close => (
+      <PrepItemDialog
+        onSave={details => editPlan({kind: 'create', id: uuid(), details})}
+        onClose={close}
+      />
     ));
-    if (details) {
-      await edit({kind: 'create', id: uuid(), details});
-    }
-  }
 
-  async function link() {
+  async function linkItems() {
     const items = careItems.filter(
       item => !item.archived && !findById(linked, item.id),
     );
@@ -53,13 +51,16 @@ export function AddToPlan({
     }
     const ids = await pickItems({
       title: 'Link care items',
+      message: items.some(item => item.eventId)
+        ? 'An item from another event leaves that event’s plan and total.'
+        : undefined,
       accept: 'Link',
       items,
     });
-    await edit(...ids.map(id => ({kind: 'link', id} as const)));
+    await editPlan(...ids.map(id => ({kind: 'link', id} as const)));
   }
 
-  async function reuse() {
+  async function reusePlan() {
     if (!(await upgrade())) {
       return;
     }
@@ -86,20 +87,20 @@ export function AddToPlan({
           preselected: true,
         })
       : [];
-    await edit(
+    await editPlan(
       ...ids.map(sourceId => ({kind: 'reuse', id: uuid(), sourceId} as const)),
     );
   }
 
   return (
     <RowGroup>
-      <Row icon={Plus} title="Create an item" onPress={create} />
-      <Row icon={Link} title="Link an existing item" onPress={link} />
+      <Row icon={Plus} title="Create an item" onPress={createItem} />
+      <Row icon={Link} title="Link an existing item" onPress={linkItems} />
       <Row
         icon={Copy}
         title="Reuse a previous plan"
         value={!settings.plusUnlocked && <Tag label="Plus" tone="accent" />}
-        onPress={reuse}
+        onPress={reusePlan}
       />
     </RowGroup>
   );

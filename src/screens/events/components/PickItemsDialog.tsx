@@ -13,6 +13,7 @@ import type {CareItem} from '../../../models/careItem';
 
 export interface PickItemsProps {
   title: string;
+  message?: string;
   accept: string;
   items: readonly CareItem[];
   preselected?: boolean;

@@ -1,50 +1,53 @@
 import {View} from 'react-native';
 import {CheckMark} from '../../../components/CheckMark';
 import {IconButton} from '../../../components/IconButton';
-import {Notice} from '../../../components/Notice';
 import {showToast} from '../../../components/overlays/toast';
 import {useOverlays} from '../../../components/overlays/useOverlays';
 import {Row} from '../../../components/Row';
 import {Touchable} from '../../../components/Touchable';
 import {AREAS} from '../../../constants/areas';
 import {Lock, LockOpen, Unlink} from '../../../constants/icons';
+import {useData} from '../../../hooks/useStore';
 import {priceWords} from '../../../lib/care/describe';
+import {findLastDoneUntil} from '../../../lib/care/history';
 import {dotted, shortDay} from '../../../lib/words';
-import type {CareItem} from '../../../models/careItem';
 import type {Day} from '../../../models/fields';
 import {useStack} from '../../../navigation/routes';
 import {useCareFlows} from '../../care/useCareFlows';
 import {useStanding} from '../../care/useStanding';
-import type {EventEditor} from '../useEventEditor';
+import {PrepDateNotice, type PrepRowProps} from './PrepDateNotice';
 
-interface Props {
-  editor: EventEditor;
-  item: CareItem;
-  /** The date that Save would give the item. */
-  nextDate: Day | null;
-}
-
-export function PrepRow({editor, item, nextDate}: Props) {
-  const {event, timing, editable, locked, edit, unlink} = editor;
+export function PrepRow({editor, item, nextDate}: PrepRowProps) {
+  const {event, timing, editable, locked, editPlan, toggleLock, unlinkItem} =
+    editor;
   const {id, title, prepDone, dateLocked} = item;
   const {lastDone, today} = useStanding(item);
+  const doneForEventOn = useData(state =>
+    findLastDoneUntil(state.history, id, timing.eventDate),
+  );
   const {menu} = useOverlays();
   const {done} = useCareFlows();
   const stack = useStack();
 
-  function whenWords() {
-    const name = (day: Day | null) => (day ? shortDay(day, today) : 'No date');
+  const formatDate = (day: Day | null) =>
+    day ? shortDay(day, today) : 'No date';
+
+  function formatSchedule() {
     if (nextDate !== item.nextDate) {
-      return `${name(item.nextDate)} → ${name(nextDate)}`;
+      return `${formatDate(item.nextDate)} → ${formatDate(nextDate)}`;
     }
     if (item.archived) {
-      return lastDone ? `Done ${name(lastDone)}` : 'Archived';
+      return lastDone ? `Done ${formatDate(lastDone)}` : 'Archived';
     }
-    return name(nextDate);
+    const isNextCycle = !!nextDate && nextDate > timing.eventDate;
+    return prepDone && isNextCycle && doneForEventOn
+      ? `Done ${formatDate(doneForEventOn)}`
+      : formatDate(nextDate);
   }
 
   async function tick() {
-    const ticked = (await edit({kind: 'tick', id, on: !prepDone})) && !prepDone;
+    const ticked =
+      (await editPlan({kind: 'tick', id, on: !prepDone})) && !prepDone;
     if (ticked && event && !item.archived && lastDone !== today) {
       showToast({
         text: `${title} is ready`,
@@ -65,7 +68,7 @@ export function PrepRow({editor, item, nextDate}: Props) {
         editable && {
           label: 'Unlink from this event',
           icon: Unlink,
-          value: () => unlink(id),
+          value: () => unlinkItem(id),
         },
       ],
     });
@@ -86,7 +89,10 @@ export function PrepRow({editor, item, nextDate}: Props) {
           <Row
             strong
             title={title}
-            detail={dotted(whenWords(), priceWords(item, 'price undecided'))}
+            detail={dotted(
+              formatSchedule(),
+              priceWords(item, 'price undecided'),
+            )}
             onPress={openMenu}
             control={
               <IconButton
@@ -96,26 +102,13 @@ export function PrepRow({editor, item, nextDate}: Props) {
                 icon={dateLocked ? Lock : LockOpen}
                 look={dateLocked ? 'tonal' : 'bare'}
                 disabled={!editable}
-                onPress={() => edit({kind: 'lock', id, on: !dateLocked})}
+                onPress={() => toggleLock(item)}
               />
             }
           />
         </View>
       </View>
-      {editable && !prepDone && !!nextDate && nextDate > timing.eventDate && (
-        <View className="px-3.5 pb-3">
-          <Notice
-            text="Falls after the event"
-            actions={[
-              {
-                label: 'Move to prep date',
-                about: title,
-                onPress: () => edit({kind: 'toPrepDate', id}),
-              },
-            ]}
-          />
-        </View>
-      )}
+      <PrepDateNotice editor={editor} item={item} nextDate={nextDate} />
     </>
   );
 }
