@@ -19,6 +19,7 @@ function Themed() {
   const accepted = useData(state => state.settings.disclaimerAccepted);
   // OK lets the user in even when it cannot be stored, so that Import is in reach.
   const [welcomed, setWelcomed] = useState(false);
+  useEffect(() => services.systemTheme.setMode(mode), [services, mode]);
 
   // Nothing is drawn before the settings are known, so no wrong theme flashes.
   return (

@@ -21,6 +21,8 @@ export function createStandIns(initial: Partial<PhoneState> = {}) {
 
   const services: Omit<Services, 'storage' | 'files'> = {
     Picker,
+    // The preview has no system UI to theme.
+    systemTheme: {setMode() {}},
     billing: createBilling(phone),
     clock: {
       now: () => dayjs().add(phone.getState().shiftDays, 'day').toDate(),

@@ -55,7 +55,11 @@ interface GroupProps {
 
 export function ChipGroup({label, role = 'group', children}: GroupProps) {
   return (
-    <View role={role} aria-label={label} className="flex-row flex-wrap gap-1.5">
+    <View
+      collapsable={false}
+      role={role}
+      aria-label={label}
+      className="flex-row flex-wrap gap-1.5">
       {children}
     </View>
   );

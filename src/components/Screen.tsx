@@ -3,7 +3,7 @@ import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTokens} from '../themes/ThemeProvider';
 import {Gradient} from './Gradient';
-import {useKeyboardOpen} from './useKeyboardOpen';
+import {useBottomInset} from './useBottomInset';
 
 const Clearance = createContext(0);
 
@@ -50,9 +50,9 @@ interface Props {
 
 /** Owns the ground, the insets and the keyboard for every screen. */
 export function Screen({gradient, header, footer, clearance, children}: Props) {
-  const {top, left, right, bottom} = useSafeAreaInsets();
+  const {top, left, right} = useSafeAreaInsets();
   const tokens = useTokens();
-  const homeBar = useKeyboardOpen() ? 0 : bottom;
+  const bottomInset = useBottomInset();
 
   return (
     <View className="flex-1 bg-page">
@@ -67,7 +67,7 @@ export function Screen({gradient, header, footer, clearance, children}: Props) {
           }}>
           {header}
           <View className="flex-1 overflow-hidden rounded-t-card">
-            <Clearance value={footer ? 0 : clearance ?? homeBar}>
+            <Clearance value={footer ? 0 : clearance ?? bottomInset}>
               {children}
             </Clearance>
           </View>
@@ -75,7 +75,7 @@ export function Screen({gradient, header, footer, clearance, children}: Props) {
         {footer && (
           <View
             className={gradient ? '' : 'border-t border-line bg-card'}
-            style={{paddingBottom: homeBar}}>
+            style={{paddingBottom: bottomInset}}>
             <View className="w-full max-w-[680px] flex-row flex-wrap gap-2 self-center p-3">
               {footer}
             </View>

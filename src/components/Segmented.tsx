@@ -18,6 +18,7 @@ export function Segmented<T extends string>({
 }: Props<T>) {
   return (
     <View
+      collapsable={false}
       role="radiogroup"
       aria-label={label}
       className="flex-row flex-wrap rounded-control bg-page">

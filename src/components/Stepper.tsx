@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {ChevronLeft, ChevronRight} from '../constants/icons';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
+import {useChangeAnnouncement} from './useChangeAnnouncement';
 
 interface Props {
   /** Names the arrows: "Previous week" and "Next week". */
@@ -11,6 +12,7 @@ interface Props {
 }
 
 export function Stepper({unit, label, onStep}: Props) {
+  useChangeAnnouncement(label);
   return (
     <View className="flex-row items-center">
       <IconButton
@@ -20,7 +22,7 @@ export function Stepper({unit, label, onStep}: Props) {
         onPress={() => onStep(-1)}
       />
       {label && (
-        <Text aria-live="polite" variant="label" className="flex-1 text-center">
+        <Text variant="label" className="flex-1 text-center">
           {label}
         </Text>
       )}

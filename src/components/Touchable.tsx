@@ -12,7 +12,12 @@ export interface TouchableProps
 /** Whatever can be tapped, with Paper's pressed state. A button by default. */
 export function Touchable({children, className = '', ...rest}: TouchableProps) {
   return (
-    <Ripple role="button" className={`overflow-hidden ${className}`} {...rest}>
+    <Ripple
+      role="button"
+      // On Android only a borderless ripple is clipped to rounded corners.
+      borderless
+      className={`overflow-hidden ${className}`}
+      {...rest}>
       <>{children}</>
     </Ripple>
   );

@@ -11,18 +11,48 @@ import type {Files} from '../services/files';
 
 const {fs} = BlobUtil;
 
-const pathOf = (uri: string) =>
+const convertUriToPath = (uri: string) =>
   decodeURIComponent(uri.replace(/^file:(\/\/)?/, ''));
 
-/** A temporary copy holds every record, so none is left behind. */
-const discard = (paths: string[]) =>
+const readFileSize = async (path: string) => (await fs.stat(path)).size;
+
+/** Temporary files contain every record, so each one is deleted after use. */
+const deleteFiles = (paths: string[]) =>
   Promise.allSettled(paths.map(path => fs.unlink(path)));
 
-function unlessCancelled(error: unknown) {
+function rethrowUnlessCancelled(error: unknown) {
   if (!isErrorWithCode(error) || error.code !== errorCodes.OPERATION_CANCELED) {
     throw error;
   }
-  return 'cancelled' as const;
+}
+
+/** Copies the document at `uri` into the cache directory and returns the path of the copy. */
+async function copyToCache(uri: string) {
+  const [copy] = await keepLocalCopy({
+    files: [{uri, fileName: 'backup.json'}],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(copy.copyError);
+  }
+  return convertUriToPath(copy.localUri);
+}
+
+/** Android can overwrite a document without truncating it, which leaves old bytes after the JSON. */
+async function assertTruncated(uri: string, expectedBytes: number) {
+  // A cloud provider may refuse to read back a document that it is still uploading.
+  const path = await copyToCache(uri).catch(() => null);
+  if (path === null) {
+    return;
+  }
+  const actualBytes = await readFileSize(path).finally(() =>
+    deleteFiles([path]),
+  );
+  if (actualBytes > expectedBytes) {
+    throw new Error(
+      `Saved document has ${actualBytes} bytes, expected ${expectedBytes}`,
+    );
+  }
 }
 
 export const files: Files = {
@@ -40,48 +70,46 @@ export const files: Files = {
       if (saved.error) {
         throw new Error(saved.error);
       }
+      if (Platform.OS === 'android') {
+        await assertTruncated(saved.uri, await readFileSize(path));
+      }
       return 'saved';
     } catch (error) {
-      return unlessCancelled(error);
+      rethrowUnlessCancelled(error);
+      return 'cancelled';
     } finally {
-      await discard([path]);
+      await deleteFiles([path]);
     }
   },
 
   async open(maxBytes) {
-    const temporary: string[] = [];
+    const temporaryPaths: string[] = [];
     try {
-      // Any type is allowed, since Android can grey out a .json file. The mode
-      // must be "import": on iOS keepLocalCopy moves the file that it is given.
+      // Any type is allowed, since Android can disable a .json file. `mode` must be
+      // "import": on iOS keepLocalCopy moves the file that it is given.
       const [picked] = await pick({mode: 'import'});
       if (Platform.OS === 'ios') {
-        temporary.push(pathOf(picked.uri));
+        temporaryPaths.push(convertUriToPath(picked.uri));
       }
       if ((picked.size ?? 0) > maxBytes) {
         return {kind: 'tooLarge'};
       }
-      const [copy] = await keepLocalCopy({
-        files: [{uri: picked.uri, fileName: 'import.json'}],
-        destination: 'cachesDirectory',
-      });
-      if (copy.status === 'error') {
-        throw new Error(copy.copyError);
-      }
-      const path = pathOf(copy.localUri);
-      temporary.push(path);
-      // Some providers give no size until the file has been copied.
-      if ((await fs.stat(path)).size > maxBytes) {
+      const path = await copyToCache(picked.uri);
+      temporaryPaths.push(path);
+      // Some providers report no size until the file has been copied.
+      if ((await readFileSize(path)) > maxBytes) {
         return {kind: 'tooLarge'};
       }
-      // For bytes that are not UTF-8, iOS gives nothing where Android gives U+FFFD.
+      // For invalid UTF-8, iOS returns null where Android returns U+FFFD.
       return {
         kind: 'text',
         text: (await fs.readFile(path, 'utf8')) ?? '\ufffd',
       };
     } catch (error) {
-      return {kind: unlessCancelled(error)};
+      rethrowUnlessCancelled(error);
+      return {kind: 'cancelled'};
     } finally {
-      await discard(temporary);
+      await deleteFiles(temporaryPaths);
     }
   },
 };

@@ -6,6 +6,7 @@ import {handOffs} from './handOffs';
 import {notifier} from './notifier';
 import {Picker} from './Picker';
 import {storage} from './storage';
+import {systemTheme} from './systemTheme';
 
 export const services: Services = {
   storage,
@@ -14,5 +15,6 @@ export const services: Services = {
   notifier,
   files,
   handOffs,
+  systemTheme,
   Picker,
 };

@@ -5,6 +5,7 @@ import type {HandOffs} from './handOffs';
 import type {Notifier} from './notifier';
 import type {Picker} from './picker';
 import type {Storage} from './storage';
+import type {SystemTheme} from './systemTheme';
 
 /** All that the app needs from the phone. An entry point hands it to App. */
 export interface Services {
@@ -14,5 +15,6 @@ export interface Services {
   notifier: Notifier;
   files: Files;
   handOffs: HandOffs;
+  systemTheme: SystemTheme;
   Picker: Picker;
 }

@@ -2,7 +2,13 @@ import {returnToForeground, runOn} from './fakeLibraries';
 import Clipboard from '@react-native-clipboard/clipboard';
 import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {BackHandler, Linking, Share} from 'react-native';
+import {
+  AccessibilityInfo,
+  Appearance,
+  BackHandler,
+  Linking,
+  Share,
+} from 'react-native';
 import {aShop, anItem, recordsOf} from '../../dev/sample/builders';
 import {createRepository} from '../../src/db/repository';
 import {services} from '../../src/native';
@@ -65,6 +71,23 @@ test('on iOS, accepting the preset day needs no event', async () => {
   expect((await storedIn(services.storage)).completionLogs).toMatchObject([
     {doneOn: '2027-01-06'},
   ]);
+});
+
+test('the appearance setting is applied to system UI', async () => {
+  jest.spyOn(Appearance, 'setColorScheme');
+  await launchOnRealServices();
+  await tap('Settings', 'tab');
+  await tap('Dark', 'radio');
+  expect(Appearance.setColorScheme).toHaveBeenLastCalledWith('dark');
+});
+
+test('a field error is announced to screen readers', async () => {
+  await launchOnRealServices();
+  await tap('Add a care item');
+  await tap('Save');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Enter a title',
+  );
 });
 
 test('today changes on return to the foreground', async () => {

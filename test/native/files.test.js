@@ -1,4 +1,4 @@
-import './fakeLibraries';
+import {runOn} from './fakeLibraries';
 import {
   keepLocalCopy,
   pick,
@@ -33,6 +33,34 @@ test('saving hands the dialog a named, encoded copy', async () => {
   expect(saveDocuments.mock.lastCall).toMatchObject([
     {sourceUris: ['file:///app%20cache/kempt.json'], copy: true},
   ]);
+});
+
+describe('saving on Android', () => {
+  function setSavedContent(text) {
+    keepLocalCopy.mockImplementation(async () => {
+      disk.set('/copy.json', text);
+      return [{status: 'success', localUri: 'file:///copy.json'}];
+    });
+  }
+
+  beforeEach(() => {
+    runOn('android');
+    saveDocuments.mockResolvedValue([
+      {uri: 'content://documents/1', error: null},
+    ]);
+  });
+
+  test('succeeds when the document has the expected size', async () => {
+    setSavedContent('{}');
+    expect(await files.save('kempt.json', '{}')).toBe('saved');
+  });
+
+  test('fails when an overwritten document was not truncated', async () => {
+    setSavedContent('{}old bytes');
+    await expect(files.save('kempt.json', '{}')).rejects.toThrow(
+      'has 11 bytes, expected 2',
+    );
+  });
 });
 
 test('a cancel is no failure', async () => {

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Text} from '../Text';
+import {useChangeAnnouncement} from '../useChangeAnnouncement';
 
 interface Props {
   error?: string;
@@ -11,6 +12,7 @@ interface Props {
 
 /** The outline that every field shares, with its error or hint beneath. */
 export function FieldBox({error, hint, focused, children}: Props) {
+  useChangeAnnouncement(error);
   const outline = focused ? 'border-accent' : 'border-line';
   return (
     <View className="gap-1">
@@ -21,12 +23,7 @@ export function FieldBox({error, hint, focused, children}: Props) {
         {children}
       </View>
       {error ? (
-        <Text
-          role="alert"
-          aria-live="polite"
-          variant="caption"
-          tone="danger"
-          className="px-1">
+        <Text role="alert" variant="caption" tone="danger" className="px-1">
           {error}
         </Text>
       ) : (

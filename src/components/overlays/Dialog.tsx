@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '../Button';
 import {Columns} from '../Columns';
 import {Text} from '../Text';
+import {useBottomInset} from '../useBottomInset';
 import {Scrim} from './Scrim';
 import {useBackKey} from './useBackKey';
 
@@ -33,6 +34,7 @@ export function Dialog({
   onDismiss,
 }: DialogProps) {
   const {top} = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   useBackKey(onDismiss);
   return (
     <>
@@ -43,10 +45,13 @@ export function Dialog({
         className="flex-1 items-center justify-center px-3"
         style={{paddingTop: top}}>
         <View
+          // A flattened view would not receive the VoiceOver escape gesture.
+          collapsable={false}
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={() => onDismiss()}
-          className="my-3 w-full max-w-[356px] shrink gap-4 rounded-card bg-card p-4">
+          style={{marginBottom: 12 + bottomInset}}
+          className="mt-3 w-full max-w-[356px] shrink gap-4 rounded-card bg-card p-4">
           <ScrollView keyboardShouldPersistTaps="handled" className="grow-0">
             <View className="gap-2.5">
               <Text role="heading" variant="title" className="mt-1 text-center">

@@ -44,6 +44,7 @@ export function Sheet({label, children, onDismiss}: Props) {
         onClose={() => onDismiss()}>
         <BottomSheetScrollView>
           <View
+            collapsable={false}
             role="dialog"
             aria-label={label}
             onAccessibilityEscape={() => onDismiss()}

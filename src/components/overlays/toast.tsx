@@ -5,6 +5,7 @@ import {CircleCheck, TriangleAlert} from '../../constants/icons';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
 import {TextButton, type Action} from '../TextButton';
+import {useKeyboardHeight} from '../useKeyboardHeight';
 
 export interface Message {
   text: string;
@@ -70,5 +71,14 @@ const CONFIG = {success: drawToast};
 /** Toasts stand just above the tab bar or a screen's footer. */
 export function ToastHost() {
   const {bottom} = useSafeAreaInsets();
-  return <Toast config={CONFIG} position="bottom" bottomOffset={bottom + 84} />;
+  const keyboardHeight = useKeyboardHeight();
+  // The library's `avoidKeyboard` works only on iOS, and would cover the footer there.
+  return (
+    <Toast
+      config={CONFIG}
+      position="bottom"
+      avoidKeyboard={false}
+      bottomOffset={bottom + keyboardHeight + 84}
+    />
+  );
 }

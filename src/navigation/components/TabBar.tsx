@@ -5,7 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, type Glyph} from '../../components/Icon';
 import {Spring} from '../../components/Spring';
 import {Text} from '../../components/Text';
-import {useKeyboardOpen} from '../../components/useKeyboardOpen';
+import {useKeyboardHeight} from '../../components/useKeyboardHeight';
 
 /** Where the pill floats, so that content can scroll clear of it. */
 export function useTabBarFrame() {
@@ -51,7 +51,7 @@ export function TabBar({
   icons,
 }: BottomTabBarProps & {icons: Record<string, Glyph>}) {
   const frame = useTabBarFrame();
-  if (useKeyboardOpen()) {
+  if (useKeyboardHeight() > 0) {
     return null;
   }
   return (
@@ -60,6 +60,7 @@ export function TabBar({
       className="absolute left-4 right-4 items-center"
       style={frame}>
       <View
+        collapsable={false}
         role="tablist"
         className="w-full max-w-[480px] flex-1 flex-row rounded-full border border-line bg-card px-2">
         {state.routes.map(({key, name}, i) => (

@@ -23,6 +23,7 @@ export function AppearanceCard() {
         onChange={themeMode => changeSettings({themeMode})}
       />
       <View
+        collapsable={false}
         role="radiogroup"
         aria-label="Palette"
         className="flex-row flex-wrap">
