@@ -4,8 +4,8 @@ import {changeSettings} from '../lib/settings';
 import type {Services} from '../services';
 import type {Core, State} from './core';
 
-/** Merges a burst of changes, and keeps the work off the tap's path. */
-const SETTLE_MS = 500;
+/** Merges a burst of changes and defers the work until after the render. */
+export const RESCHEDULE_DELAY_MS = 500;
 
 // `lastScheduledAt` is left out, so that a pass does not start another.
 const inputsOf = ({loaded, careItems, history, events, settings}: State) => ({
@@ -61,7 +61,7 @@ export function keepRemindersScheduled(
         // The next change or return to the foreground tries again.
         return rescheduleReminders().catch(() => {});
       });
-    }, SETTLE_MS);
+    }, RESCHEDULE_DELAY_MS);
   }
 
   const stops = [

@@ -1,4 +1,5 @@
 import {readFileSync} from 'node:fs';
+import {createFile} from '../../dev/scripts/user.mjs';
 import {expect, test} from './fixtures';
 
 test('a new item keeps its history and next date after a reload', async ({
@@ -120,7 +121,7 @@ Thank you.`);
       await user.tapControl('OK');
 
       await user.openTab('Settings');
-      await user.selectImportFile(backupText);
+      await user.selectImportFile(createFile(backupText));
       await user.tapControl('Replace');
 
       await user.openTab('Body');

@@ -1,3 +1,4 @@
+import {createFile} from '../../dev/scripts/user.mjs';
 import {createMaximumBackup} from './maximumBackup';
 
 // Each entry is reached by opening `tab` (Today by default), then tapping each of `buttons`.
@@ -29,11 +30,12 @@ const EMPTY_SCREENS = {
   Privacy: {tab: 'Settings', buttons: ['Privacy']},
   'Import confirmation': {
     tab: 'Settings',
-    runLastStep: user => user.selectImportFile(createMaximumBackup()),
+    runLastStep: user =>
+      user.selectImportFile(createFile(createMaximumBackup())),
   },
   'Import error': {
     tab: 'Settings',
-    runLastStep: user => user.selectImportFile('{'),
+    runLastStep: user => user.selectImportFile(createFile('{')),
   },
 };
 
