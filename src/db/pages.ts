@@ -1,5 +1,5 @@
 import {editChunks, type Edits} from '../lib/change';
-import {utf8Length} from '../lib/text';
+import {exceedsUtf8Length, utf8Length} from '../lib/text';
 import type {AnyRecord} from '../models/collections';
 
 /** Android cannot read back a value over 2 MB, and on some phones 1 MB. */
@@ -10,20 +10,32 @@ export interface Page {
   records: readonly AnyRecord[];
 }
 
-/** Adds records to the page `start`, continuing on new ones as each fills. */
-function fill(start: readonly AnyRecord[], added: readonly AnyRecord[]) {
+/** Measuring records in batches is several times faster than one by one. */
+const BATCH_SIZE = 50;
+
+/** Appends `added` to the page `start`, beginning a new page at each PAGE_BYTES. */
+function fillPages(start: readonly AnyRecord[], added: readonly AnyRecord[]) {
   let page = [...start];
-  let bytes = utf8Length(JSON.stringify(start));
+  let pageBytes = utf8Length(JSON.stringify(start));
   const pages: (readonly AnyRecord[])[] = [page];
-  for (const record of added) {
-    const size = utf8Length(JSON.stringify(record)) + ','.length;
-    if (bytes + size > PAGE_BYTES) {
-      page = [];
-      bytes = '[]'.length;
+
+  function appendBatch(batch: AnyRecord[]) {
+    const batchBytes = utf8Length(JSON.stringify(batch));
+    const mergedBytes = pageBytes + batchBytes - '[]'.length + ','.length;
+    if (mergedBytes <= PAGE_BYTES) {
+      page.push(...batch);
+      pageBytes = mergedBytes;
+    } else if (batch.length > 1) {
+      batch.forEach(record => appendBatch([record]));
+    } else {
+      page = batch;
+      pageBytes = batchBytes;
       pages.push(page);
     }
-    page.push(record);
-    bytes += size;
+  }
+
+  for (let index = 0; index < added.length; index += BATCH_SIZE) {
+    appendBatch(added.slice(index, index + BATCH_SIZE));
   }
   // A page that was full already must not count as changed.
   if (pages[0]!.length === start.length) {
@@ -42,17 +54,20 @@ export function editPages(before: readonly Page[], edits: Edits<AnyRecord>) {
     edits,
   );
   if (added.length > 0) {
-    edited.push(...fill(edited.pop() ?? [], added));
+    edited.push(...fillPages(edited.pop() ?? [], added));
   }
 
-  let unused = Math.max(-1, ...before.map(page => page.number)) + 1;
+  let nextPageNumber = Math.max(-1, ...before.map(page => page.number)) + 1;
   const pages: Page[] = [];
   const texts = new Map<number, string>();
-  function place(records: readonly AnyRecord[], number = unused++) {
+  function serializePage(
+    records: readonly AnyRecord[],
+    number = nextPageNumber++,
+  ) {
     const text = JSON.stringify(records);
-    // Edits can swell a full page. It is split well before a phone refuses it.
-    if (utf8Length(text) > 2 * PAGE_BYTES) {
-      fill([], records).forEach(part => place(part));
+    // Edits can grow a full page. It is split at half of Android's 1 MB limit.
+    if (exceedsUtf8Length(text, 2 * PAGE_BYTES)) {
+      fillPages([], records).forEach(part => serializePage(part));
     } else {
       pages.push({number, records});
       texts.set(number, text);
@@ -63,7 +78,7 @@ export function editPages(before: readonly Page[], edits: Edits<AnyRecord>) {
     if (records === old?.records) {
       pages.push(old);
     } else if (records.length > 0) {
-      place(records, old?.number);
+      serializePage(records, old?.number);
     }
   });
   return {pages, texts};

@@ -1,4 +1,4 @@
-import type * as z from 'zod';
+import * as z from 'zod';
 import {avoidNoteSchema} from './avoidNote';
 import {budgetSchema} from './budget';
 import {careItemSchema} from './careItem';
@@ -10,7 +10,8 @@ import {shopSchema} from './shop';
 
 export const SCHEMAS = {
   careItems: careItemSchema,
-  completionLogs: completionLogSchema,
+  // Every log is validated at launch, and a compiled schema is several times faster.
+  completionLogs: z.compile(completionLogSchema),
   shops: shopSchema,
   avoidNotes: avoidNoteSchema,
   messageDrafts: messageDraftSchema,

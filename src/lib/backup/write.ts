@@ -1,6 +1,6 @@
 import {Refusal} from '../change';
 import type {World} from '../data';
-import {utf8Length} from '../text';
+import {exceedsUtf8Length} from '../text';
 import {
   FILE_SCHEMAS,
   MAX_FILE_BYTES,
@@ -24,7 +24,7 @@ export function writeBackup(world: World) {
   };
   // The reader takes a bare U+FFFD for damage, so one that the user typed is escaped.
   const text = JSON.stringify(backup).replace(/\ufffd/g, '\\ufffd');
-  if (utf8Length(text) > MAX_FILE_BYTES) {
+  if (exceedsUtf8Length(text, MAX_FILE_BYTES)) {
     throw new Refusal(
       `This backup would be over ${MAX_FILE_MB} MB, which is too large to import again.`,
     );
