@@ -21,13 +21,25 @@ const thousands = new Intl.NumberFormat('en-GB');
 export const formatNumber = (value: number) => thousands.format(value);
 
 export const id = z.guid('Not a valid id');
-export const timestamp = z.iso.datetime({
-  offset: true,
-  local: true,
-  error: 'Not a valid date and time',
-});
+
+const strictTimestamp = z.iso.datetime({offset: true, local: true});
+
+/** Rewrites a space separator, omitted seconds and an offset without a colon. */
+const normalizeTimestamp = (value: string) =>
+  value
+    .replace(' ', 'T')
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
+    .replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+
+export const timestamp = z.union(
+  [
+    strictTimestamp,
+    z.string().transform(normalizeTimestamp).pipe(strictTimestamp),
+  ],
+  'Not a valid date and time',
+);
 export const day = z.iso
-  .date('Not a real date')
+  .date('Not a real date in the form YYYY-MM-DD')
   .regex(/^(19|2)/, 'Use a year from 1900 to 2999');
 
 export const text = (max: number) =>

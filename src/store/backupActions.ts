@@ -32,16 +32,7 @@ export function createBackupActions(
     return file.kind === 'text' ? readBackup(file.text) : null;
   }
 
-  async function importAll(backup: Backup) {
-    const {
-      careItems,
-      completionLogs,
-      shops,
-      avoidNotes,
-      messageDrafts,
-      events,
-      budgets,
-    } = backup;
+  async function importAll({exportedAt, ...records}: Backup) {
     const permitted = await notifier.hasPermission().catch(() => false);
     // The import keeps this phone's `plusUnlocked`, so retry a failed read of it first.
     if (core.state.getState().unreadable.includes('settings')) {
@@ -50,21 +41,12 @@ export function createBackupActions(
     return core.replaceAll(({settings: own}) => {
       const settings = {
         ...own,
-        ...backup.settings[0],
+        ...records.settings[0],
         disclaimerAccepted: own.disclaimerAccepted,
-        lastExportedAt: backup.exportedAt,
+        lastExportedAt: exportedAt,
       };
       settings.notificationsOn &&= permitted;
-      return {
-        careItems,
-        completionLogs,
-        shops,
-        avoidNotes,
-        messageDrafts,
-        events,
-        budgets,
-        settings: [settings],
-      };
+      return {...records, settings: [settings]};
     });
   }
 

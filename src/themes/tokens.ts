@@ -1,6 +1,6 @@
 import type {PaletteKey} from '../models/settings';
 
-export type Scheme = 'light' | 'dark';
+type Scheme = 'light' | 'dark';
 
 const NEUTRALS = {
   light: {
@@ -43,7 +43,7 @@ export const GRADIENT_STOPS = [0.12, 0.26, 0.62, 1];
 
 type Shades = {accent: string; tint: string; gradient: string[]};
 
-export const PALETTES: Record<PaletteKey, Record<Scheme, Shades>> = {
+const PALETTES: Record<PaletteKey, Record<Scheme, Shades>> = {
   lagoon: {
     light: {
       accent: '#0868c8',

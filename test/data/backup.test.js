@@ -200,3 +200,17 @@ test('an import keeps Plus after a transient failure to read the settings', asyn
 
   expect(store.data().settings.plusUnlocked).toBe(true);
 });
+
+test.each([
+  '2027-01-07 09:00:00Z',
+  '2027-01-07T09:00Z',
+  '2027-01-07T18:00:00+0900',
+  '2027-01-07T09:00:00',
+])('the timestamp %s imports as 09:00 UTC', async exportedAt => {
+  const store = await importText(
+    altered(file => Object.assign(file, {exportedAt})),
+  );
+  expect(new Date(store.data().settings.lastExportedAt)).toEqual(
+    new Date('2027-01-07T09:00:00Z'),
+  );
+});

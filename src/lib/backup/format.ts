@@ -12,7 +12,6 @@ export const FILE_SCHEMAS = {
 };
 
 export type Backup = Omit<Records, 'settings'> & {
-  schemaVersion: typeof SCHEMA_VERSION;
   exportedAt: string;
   settings: readonly Omit<Settings, 'plusUnlocked'>[];
 };

@@ -31,13 +31,18 @@ function parseJson(text: string): Record<string, unknown> {
   try {
     return JSON.parse(text);
   } catch {
-    throw new Refusal('It is not valid JSON. It may have been cut short.');
+    throw new Refusal(
+      'It is not valid JSON. It may have been cut short or edited.',
+    );
   }
 }
 
 function checkVersion(version: unknown) {
-  if (typeof version !== 'number') {
+  if (version === undefined) {
     throw new Refusal(NOT_A_BACKUP);
+  }
+  if (typeof version !== 'number') {
+    throw new Refusal('Its “schemaVersion” is not a number.');
   }
   if (version > SCHEMA_VERSION) {
     throw new Refusal(
@@ -135,11 +140,7 @@ export function readBackup(text: string): Backup {
   if (!exportedAt) {
     throw new Refusal('Its “exportedAt” is not a valid date and time.');
   }
-  const backup: Backup = {
-    schemaVersion: SCHEMA_VERSION,
-    exportedAt,
-    ...Object.fromEntries(lists),
-  };
+  const backup: Backup = {exportedAt, ...Object.fromEntries(lists)};
   checkReferences(backup);
   return backup;
 }

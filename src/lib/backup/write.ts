@@ -10,7 +10,7 @@ import {
 } from './format';
 
 export function writeBackup(world: World) {
-  const backup: Backup = {
+  const backup: Backup & {schemaVersion: number} = {
     schemaVersion: SCHEMA_VERSION,
     exportedAt: world.now,
     careItems: world.careItems,

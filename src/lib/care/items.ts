@@ -100,7 +100,7 @@ export const addItems = (
 export const editItem = (world: World, id: string, details: ItemDetails) =>
   saved(withDetails(world, requireItem(world, id), details));
 
-export const patchItem = (world: World, id: string, patch: Partial<CareItem>) =>
+const patchItem = (world: World, id: string, patch: Partial<CareItem>) =>
   saved(revise(world, requireItem(world, id), patch));
 
 /** Giving an archived item a date resumes it. */

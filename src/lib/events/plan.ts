@@ -47,28 +47,13 @@ function edited(item: CareItem, event: Planned, edit: PlanEdit): CareItem {
   }
 }
 
-/** What a reused item keeps. It starts again as once, unlocked and undated. */
-function reusable({
-  areaId,
-  kind,
-  title,
-  content,
-  shopId,
-  priceYen,
-  priceUndecided,
-  notes,
-}: CareItem) {
-  return {
-    areaId,
-    kind,
-    title,
-    content,
-    shopId,
-    priceYen,
-    priceUndecided,
-    notes,
-  };
-}
+/** Returns the details of `source` as an unlocked once item. `newItem` resets the other fields. */
+const copyDetails = (source: CareItem): ItemDetails => ({
+  ...source,
+  repeat: 'once',
+  intervalDays: null,
+  dateLocked: false,
+});
 
 /** Every care item after the edits. The editor previews with this, and Save stores it. */
 export function applyPlanEdits(
@@ -85,7 +70,7 @@ export function applyPlanEdits(
     const details =
       edit.kind === 'create'
         ? edit.details
-        : reusable(requireById(items, edit.sourceId, 'care item'));
+        : copyDetails(requireById(items, edit.sourceId, 'care item'));
     const stamp = {today, now, newId: () => edit.id};
     return [
       ...items,

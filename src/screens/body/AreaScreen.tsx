@@ -3,14 +3,14 @@ import {Button} from '../../components/Button';
 import {RowGroup} from '../../components/Card';
 import {CardList, block, section} from '../../components/CardList';
 import {EmptyState} from '../../components/EmptyState';
-import {IconButton} from '../../components/IconButton';
 import {Row} from '../../components/Row';
 import {AREAS} from '../../constants/areas';
-import {Archive, Plus, Sparkles} from '../../constants/icons';
+import {Archive, Sparkles} from '../../constants/icons';
 import {useCare, useToday} from '../../hooks/useStore';
 import {groupByDate} from '../../lib/care/standing';
 import {StackScreen} from '../../navigation/components/StackScreen';
 import type {ScreenProps} from '../../navigation/routes';
+import {AddItemButton} from '../care/components/AddItemButton';
 import {drawPricedRow} from '../care/components/ItemRow';
 
 export function AreaScreen({route, navigation}: ScreenProps<'Area'>) {
@@ -31,16 +31,7 @@ export function AreaScreen({route, navigation}: ScreenProps<'Area'>) {
   const openStarters = () => navigation.navigate('Starters', {areaId});
 
   return (
-    <StackScreen
-      title={name}
-      action={
-        <IconButton
-          label="Add a care item"
-          icon={Plus}
-          look="filled"
-          onPress={() => navigation.navigate('ItemEditor', {areaId})}
-        />
-      }>
+    <StackScreen title={name} action={<AddItemButton areaId={areaId} />}>
       <CardList
         parts={[
           block(

@@ -1,17 +1,15 @@
 import {useMemo} from 'react';
 import {View} from 'react-native';
 import {Columns} from '../../components/Columns';
-import {IconButton} from '../../components/IconButton';
 import {Scroll} from '../../components/Screen';
 import {SectionTitle} from '../../components/SectionTitle';
-import {Plus} from '../../constants/icons';
 import {useCare, useToday} from '../../hooks/useStore';
 import {countByArea} from '../../lib/care/standing';
 import {sumOf} from '../../lib/lists';
 import {countOf} from '../../lib/words';
 import {AREA_KEYS} from '../../models/careItem';
 import {TabScreen} from '../../navigation/components/TabScreen';
-import {useStack} from '../../navigation/routes';
+import {AddItemButton} from '../care/components/AddItemButton';
 import {AreaTile} from './components/AreaTile';
 import {Shortcuts} from './components/Shortcuts';
 
@@ -20,7 +18,6 @@ const PAIRS = AREA_KEYS.flatMap((_, i) =>
 );
 
 export function BodyScreen() {
-  const stack = useStack();
   const today = useToday();
   const care = useCare();
   const counts = useMemo(() => countByArea(care, today), [care, today]);
@@ -32,14 +29,7 @@ export function BodyScreen() {
       subtitle={`${
         total > 0 ? countOf(total, 'care item') : 'Your care'
       }, head to toe`}
-      action={
-        <IconButton
-          label="Add a care item"
-          icon={Plus}
-          look="filled"
-          onPress={() => stack.navigate('ItemEditor', {})}
-        />
-      }>
+      action={<AddItemButton />}>
       <Scroll>
         <Shortcuts />
         <SectionTitle title="Areas" />

@@ -1,7 +1,5 @@
 import {useCallback, useMemo, useState} from 'react';
 import {CardList, block, section} from '../../components/CardList';
-import {IconButton} from '../../components/IconButton';
-import {Plus} from '../../constants/icons';
 import {useCare, useData, useToday} from '../../hooks/useStore';
 import {groupToday} from '../../lib/care/standing';
 import {countExerciseDays, planWeek} from '../../lib/care/week';
@@ -10,7 +8,7 @@ import {longDay} from '../../lib/words';
 import type {CareItem} from '../../models/careItem';
 import type {Day} from '../../models/fields';
 import {TabScreen} from '../../navigation/components/TabScreen';
-import {useStack} from '../../navigation/routes';
+import {AddItemButton} from '../care/components/AddItemButton';
 import {NothingDue} from './components/NothingDue';
 import {otherDayParts} from './components/otherDay';
 import {PrepDateRow} from './components/PrepDateRow';
@@ -21,7 +19,6 @@ import {useRowTaps} from './useRowTaps';
 const GUIDE = 'Badges are a guide, not advice';
 
 export function TodayScreen() {
-  const stack = useStack();
   const today = useToday();
   const care = useCare();
   const events = useData(state => state.events);
@@ -86,14 +83,7 @@ export function TodayScreen() {
     <TabScreen
       title="Today"
       subtitle={longDay(today, today)}
-      action={
-        <IconButton
-          label="Add a care item"
-          icon={Plus}
-          look="filled"
-          onPress={() => stack.navigate('ItemEditor', {})}
-        />
-      }>
+      action={<AddItemButton />}>
       <CardList
         parts={[
           block(
