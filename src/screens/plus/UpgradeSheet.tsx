@@ -60,7 +60,7 @@ function UpgradeSheet({onClose}: {onClose(): void}) {
         <Text role="heading" variant="display">
           Kempt Plus
         </Text>
-        <Text variant="small" tone="muted">
+        <Text variant="small" tone="muted" className="text-center">
           One purchase. No subscription.
         </Text>
       </View>

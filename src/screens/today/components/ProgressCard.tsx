@@ -4,6 +4,7 @@ import {Icon} from '../../../components/Icon';
 import {Ring} from '../../../components/Ring';
 import {Stepper} from '../../../components/Stepper';
 import {Text} from '../../../components/Text';
+import {useLargeText} from '../../../components/useRoom';
 import {Sun} from '../../../constants/icons';
 import type {DayPlan} from '../../../lib/care/week';
 import {addDays} from '../../../lib/dates';
@@ -30,6 +31,7 @@ export function ProgressCard({
   selected,
   onSelect,
 }: Props) {
+  const isLargeText = useLargeText();
   const total = done + toGo;
   const whenClear = done > 0 ? 'All done today' : 'A clear day';
   return (
@@ -46,7 +48,8 @@ export function ProgressCard({
             <Icon glyph={Sun} />
           )}
         </Ring>
-        <View className="flex-1 basis-28 pl-3">
+        <View
+          className={`flex-1 pl-3 ${isLargeText ? 'basis-48' : 'basis-28'}`}>
           <Text variant="title">
             {toGo > 0 ? `${toGo} to go today` : whenClear}
           </Text>
