@@ -1,5 +1,6 @@
 import type {AvoidNote} from '../../models/avoidNote';
 import {comparable} from '../text';
+import {listOf} from '../words';
 import {insertSection, type Draft} from './draft';
 import {
   AVOID_HEADINGS,
@@ -20,11 +21,8 @@ export function missingNotes(text: string, notes: readonly AvoidNote[]) {
   return notes.filter(note => !listed.has(comparable(note.text)));
 }
 
-/** Returns the `notes` that have a list line in `text`. */
-export function findListedNotes(text: string, notes: readonly AvoidNote[]) {
-  const missing = new Set(missingNotes(text, notes));
-  return notes.filter(note => !missing.has(note));
-}
+export const formatNotes = (notes: readonly AvoidNote[]) =>
+  listOf(notes.map(note => note.text));
 
 /** Removes the list line of `note` and the indented lines that continue it. */
 export function removeNote(text: string, note: AvoidNote): string {
@@ -48,11 +46,15 @@ function removeOrphanedReason(
   notes: readonly AvoidNote[],
 ) {
   const [, reasonLine] = noteLines(note, true);
-  const owners = notes.filter(other => other.reason === note.reason);
+  const ownerEntries = new Set<string | null>(
+    notes
+      .filter(other => other.reason === note.reason)
+      .map(other => comparable(other.text)),
+  );
   return lines.filter(
     (line, index) =>
       line !== reasonLine ||
-      findListedNotes(lines[index - 1] ?? '', owners).length > 0,
+      ownerEntries.has(listEntry(lines[index - 1] ?? '')),
   );
 }
 

@@ -68,6 +68,7 @@ export function ComposerScreen({route}: ScreenProps<'Composer'>) {
         <MessageCheck composer={composer} onRebuild={rebuild} />
         <MessageBox
           text={text}
+          characterCount={composer.characterCount}
           isTooLong={composer.isTooLong}
           onChange={setText}
           onRebuild={rebuild}

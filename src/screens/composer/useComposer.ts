@@ -1,12 +1,7 @@
 import {useCallback, useMemo, useState} from 'react';
 import {useAppStore, useData} from '../../hooks/useStore';
 import {findById} from '../../lib/data';
-import {
-  addNote,
-  findListedNotes,
-  missingNotes,
-  removeNote,
-} from '../../lib/messages/check';
+import {addNote, missingNotes, removeNote} from '../../lib/messages/check';
 import {
   firstChoices,
   itemsAt,
@@ -86,9 +81,8 @@ export function useComposer(params: Routes['Composer']) {
   const {text} = draft;
   const hasTypedText =
     text !== joinSections(sections) || choices.otherService !== '';
-  const deselectedNotes = notes.filter(note =>
-    choices.leftOut.includes(note.id),
-  );
+  const unlistedNotes = new Set(missingNotes(text, notes));
+  const characterCount = codePointCount(text);
   const setText = (next: string) =>
     setDraft(setDraftText(draft, next, sections));
   const choose = useCallback(
@@ -108,11 +102,14 @@ export function useComposer(params: Routes['Composer']) {
     markSaved,
     resumed,
     unsaved: saved ? text !== saved.body : hasTypedText,
-    isTooLong: codePointCount(text) > LIMITS.draft,
+    characterCount,
+    isTooLong: characterCount > LIMITS.draft,
     areNotesUnreadable,
     chosenCount: request.notes.length,
-    missing: missingNotes(text, request.notes),
-    unexpectedNotes: findListedNotes(text, deselectedNotes),
+    missing: request.notes.filter(note => unlistedNotes.has(note)),
+    unexpectedNotes: notes.filter(
+      note => choices.leftOut.includes(note.id) && !unlistedNotes.has(note),
+    ),
     exposedReasons: choices.withReasons ? [] : reasons.find(text),
     editedSections: resumed ? [] : outOfStep(draft, sections),
     addNotes: (missing: readonly AvoidNote[]) =>

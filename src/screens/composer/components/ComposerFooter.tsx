@@ -7,13 +7,9 @@ import {useOneAtATime} from '../../../components/useOneAtATime';
 import {Copy, Share2} from '../../../constants/icons';
 import {useHandOffs} from '../../../hooks/useHandOffs';
 import {useActions} from '../../../hooks/useStore';
-import {listOf} from '../../../lib/words';
-import type {AvoidNote} from '../../../models/avoidNote';
+import {formatNotes} from '../../../lib/messages/check';
 import {LIMITS, formatNumber} from '../../../models/fields';
 import type {Composer} from '../useComposer';
-
-const formatNotes = (notes: readonly AvoidNote[]) =>
-  listOf(notes.map(note => note.text));
 
 /** Summarises MessageCheck, which may be scrolled out of view. Empty when the check passes. */
 function formatWarning({

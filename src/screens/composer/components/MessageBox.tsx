@@ -2,20 +2,25 @@ import {TextInput, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Text} from '../../../components/Text';
 import {TextButton} from '../../../components/TextButton';
-import {codePointCount} from '../../../lib/text';
 import {LIMITS, formatNumber} from '../../../models/fields';
 import {useTokens} from '../../../themes/ThemeProvider';
 
 interface Props {
   text: string;
+  characterCount: number;
   isTooLong: boolean;
   onChange(text: string): void;
   onRebuild(): void;
 }
 
-export function MessageBox({text, isTooLong, onChange, onRebuild}: Props) {
+export function MessageBox({
+  text,
+  characterCount,
+  isTooLong,
+  onChange,
+  onRebuild,
+}: Props) {
   const {scheme} = useTokens();
-  const length = codePointCount(text);
   const limit = formatNumber(LIMITS.draft);
 
   return (
@@ -41,7 +46,7 @@ export function MessageBox({text, isTooLong, onChange, onRebuild}: Props) {
         <Text
           variant="caption"
           tone={isTooLong ? 'danger' : 'muted'}>{`${formatNumber(
-          length,
+          characterCount,
         )} / ${limit}`}</Text>
       </View>
     </Card>

@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {Notice} from '../../../components/Notice';
 import {Info, ShieldCheck} from '../../../constants/icons';
+import {formatNotes} from '../../../lib/messages/check';
 import type {SectionName} from '../../../lib/messages/template';
 import {countOf, listOf} from '../../../lib/words';
 import type {Composer} from '../useComposer';
@@ -59,7 +60,7 @@ function NoteCheck({composer}: {composer: Composer}) {
   const groups =
     missing.length > MOST_NOTICES ? [missing] : missing.map(note => [note]);
   return groups.map(group => {
-    const names = listOf(group.map(note => note.text));
+    const names = formatNotes(group);
     const onPress = () => addNotes(group);
     return (
       <Notice
