@@ -5,7 +5,6 @@ import {launchOptions} from './chromium.mjs';
 import {createUser} from './user.mjs';
 
 const OUTPUT_DIRECTORY = 'docs/screenshots';
-const ANIMATION_DURATION_MS = 800;
 
 const SCREENSHOTS = [
   {name: 'today', tab: 'Today'},
@@ -19,7 +18,7 @@ const server = await createServer({logLevel: 'error'});
 await server.listen();
 const browser = await chromium.launch(launchOptions);
 
-for (const {name, tab, buttons = [], colorScheme = 'light'} of SCREENSHOTS) {
+for (const {name, colorScheme = 'light', ...route} of SCREENSHOTS) {
   const page = await browser.newPage({
     baseURL: server.resolvedUrls.local[0],
     viewport: {width: 390, height: 844},
@@ -29,12 +28,8 @@ for (const {name, tab, buttons = [], colorScheme = 'light'} of SCREENSHOTS) {
   const user = createUser(page);
   await page.clock.install({time: new Date('2027-01-07T08:00')});
   await page.goto('/?sample');
-  await user.openTab(tab);
-  for (const buttonName of buttons) {
-    await user.tapControl(buttonName);
-  }
-  await page.mouse.move(0, 0);
-  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await user.followRoute(route);
+  await user.waitForAnimations();
   await page.screenshot({path: `${OUTPUT_DIRECTORY}/${name}.png`});
   await page.close();
 }

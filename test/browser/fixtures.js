@@ -3,8 +3,6 @@ import {createUser} from '../../dev/scripts/user.mjs';
 
 export {expect};
 
-const ANIMATION_DURATION_MS = 600;
-
 export const test = baseTest.extend({
   /** Drives the preview. A console error or warning, or a cross-origin request, fails the test. */
   async user({page, baseURL}, runTest) {
@@ -31,8 +29,7 @@ export const test = baseTest.extend({
     await runTest(async screen => {
       await page.goto('/');
       await screen.openScreen(user);
-      await page.mouse.move(0, 0);
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await user.waitForAnimations();
     });
   },
 });

@@ -80,23 +80,20 @@ const FULL_SCREENS = {
   'Price dialog': {tab: 'Budget', buttons: [/^Planned/, /^Haircut/]},
 };
 
-async function followRoute(user, {tab = 'Today', buttons = [], runLastStep}) {
-  await user.openTab(tab);
-  for (const name of buttons) {
-    await user.tapControl(name);
-  }
-  await runLastStep?.(user);
+async function openRoute(user, route) {
+  await user.followRoute(route);
+  await route.runLastStep?.(user);
 }
 
 async function openWithNoRecords(user, route) {
   await user.tapControl('OK');
-  await followRoute(user, route);
+  await openRoute(user, route);
 }
 
 async function openWithMaximumRecords(user, route) {
   await openWithNoRecords(user, EMPTY_SCREENS['Import confirmation']);
   await user.tapControl('Replace');
-  await followRoute(user, route);
+  await openRoute(user, route);
 }
 
 /** Every screen, sheet and dialog. `openScreen` navigates to it from a new install. */
